@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+
+import {DOH_URL} from '../../config';
+import {CodedError} from '../errors';
+import {assertHttpSuccess, HTTP_TIMEOUT_MS, parseJsonBody} from '../http';
+
+export const RECORD_TYPE_CODES = {A: 1, MX: 15, TXT: 16, AAAA: 28};
+
+const MAX_RESPONSE_BYTES = 256 * 1024;
+const STATUS_NO_ERROR = 0;
+const STATUS_NXDOMAIN = 3;
+
+const responseSchema = v.object({
+  Status: v.number(),
+  Answer: v.nullish(
+    v.array(v.object({type: v.number(), data: v.string()})),
+    [],
+  ),
+});
+
+/**
+ * Resolves `{nameExists, records}`, where `records` holds the `data` of each
+ * answer of `type`. A server failure rejects, because it does not prove absence.
+ */
+export async function queryDoh(net, {name, type, signal}) {
+  const response = await net.requestHttp({
+    url: `${DOH_URL}?name=${encodeURIComponent(name)}&type=${type}`,
+    headers: {Accept: 'application/dns-json'},
+    maxBytes: MAX_RESPONSE_BYTES,
+    timeoutMs: HTTP_TIMEOUT_MS,
+    signal,
+  });
+  assertHttpSuccess(response);
+  const {Status: status, Answer: answers} = parseJsonBody(
+    response.body,
+    responseSchema,
+  );
+  if (status !== STATUS_NO_ERROR && status !== STATUS_NXDOMAIN) {
+    throw new CodedError(
+      'dnsServerFailure',
+      `DoH query name=${name} type=${type} returned Status ${status}`,
+    );
+  }
+  return {
+    nameExists: status === STATUS_NO_ERROR,
+    records: answers
+      .filter(answer => answer.type === RECORD_TYPE_CODES[type])
+      .map(answer => answer.data),
+  };
+}

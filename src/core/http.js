@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+
+import {CodedError} from './errors';
+
+export const HTTP_TIMEOUT_MS = 10000;
+
+/** Throws `rateLimited` for 429 and `httpError` for any other status but 200. */
+export function assertHttpSuccess({statusCode}) {
+  if (statusCode !== 200) {
+    const code = statusCode === 429 ? 'rateLimited' : 'httpError';
+    throw new CodedError(code, `Expected statusCode 200, got ${statusCode}`, {
+      statusCode,
+    });
+  }
+}
+
+/** Parses a JSON `body` against `schema`. A captive portal's page is an `invalidResponse`. */
+export function parseJsonBody(body, schema) {
+  if (body.trim() === '') {
+    throw new CodedError('emptyResponse', 'The response body is empty');
+  }
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), body);
+  if (!result.success) {
+    throw new CodedError(
+      'invalidResponse',
+      'The response body is not JSON that matches schema',
+    );
+  }
+  return result.output;
+}

@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+
+import {defineRecord, timestampSchema} from './records';
+
+export const entitlementRecord = defineRecord({
+  key: 'entitlement',
+  schema: v.object({
+    premium: v.boolean(),
+    source: v.picklist(['store', 'restore']),
+    verifiedAt: v.nullable(timestampSchema),
+  }),
+  defaultValue: {premium: false, source: 'store', verifiedAt: null},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const appUpdateSlice = createSlice({
+  name: 'appUpdate',
+  initialState: {},
+  reducers: {},
+});

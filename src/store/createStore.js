@@ -1,0 +1,41 @@
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
+
+import {appUpdateSlice} from './appUpdateSlice';
+import {connectionSlice} from './connectionSlice';
+import {devicesSlice} from './devicesSlice';
+import {entitlementSlice} from './entitlementSlice';
+import {healthSlice} from './healthSlice';
+import {settingsSlice} from './settingsSlice';
+import {speedSlice} from './speedSlice';
+import {storageSlice} from './storageSlice';
+import {vaultSlice} from './vaultSlice';
+import {wakeTargetsSlice} from './wakeTargetsSlice';
+
+const reducer = combineSlices(
+  appUpdateSlice,
+  connectionSlice,
+  devicesSlice,
+  entitlementSlice,
+  healthSlice,
+  settingsSlice,
+  speedSlice,
+  storageSlice,
+  vaultSlice,
+  wakeTargetsSlice,
+);
+
+export function createStore(services) {
+  const extraArgument = {...services, writeQueue: pLimit(1)};
+  return configureStore({
+    reducer,
+    devTools: false,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument},
+        // Both checks walk the whole state, which can hold 50 scans of 254 devices.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

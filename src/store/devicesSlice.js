@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const devicesSlice = createSlice({
+  name: 'devices',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const healthSlice = createSlice({
+  name: 'health',
+  initialState: {},
+  reducers: {},
+});
