@@ -1,0 +1,104 @@
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import {useTheme} from '../theme/ThemeProvider';
+import {SPACING} from '../theme/tokens';
+import {AppText} from './AppText';
+import {IconTile} from './IconTile';
+
+const ANIMATION_DURATION_MS = 180;
+
+/**
+ * A modal question, centred or, with `isSheet`, at the bottom. `children` are its
+ * fields and buttons. The backdrop and Android's back button call `onDismiss`.
+ * iOS presents one modal at a time, so open the next one from `onHidden`.
+ */
+export function Dialog({
+  isVisible,
+  isSheet = false,
+  icon,
+  tone,
+  title,
+  message,
+  onDismiss,
+  onHidden,
+  children,
+}) {
+  const {colors, isMotionReduced} = useTheme();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  // The animation library reads a duration of 0 as "use the default".
+  const durationMs = isMotionReduced ? 1 : ANIMATION_DURATION_MS;
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      animationIn={isSheet ? 'fadeInUp' : 'fadeIn'}
+      animationOut={isSheet ? 'fadeOutDown' : 'fadeOut'}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      backdropTransitionInTiming={durationMs}
+      backdropTransitionOutTiming={durationMs}
+      backdropOpacity={0.55}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      onModalHide={onHidden}
+      style={[
+        styles.modal,
+        {
+          marginTop: insets.top + SPACING.lg,
+          marginBottom: insets.bottom + SPACING.lg,
+        },
+      ]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={insets.top + SPACING.xxl}
+        style={[styles.area, isSheet && styles.sheetArea]}>
+        <View
+          onAccessibilityEscape={onDismiss}
+          style={[styles.panel, {backgroundColor: colors.surface}]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}>
+            {icon && <IconTile icon={icon} tone={tone} size={52} />}
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {message && <AppText color="textSecondary">{message}</AppText>}
+            <View style={styles.actions}>{children}</View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {marginHorizontal: SPACING.lg},
+  area: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  sheetArea: {justifyContent: 'flex-end'},
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: SPACING.xl,
+    overflow: 'hidden',
+  },
+  content: {gap: SPACING.md, padding: SPACING.xl},
+  actions: {gap: SPACING.sm, marginTop: SPACING.sm},
+});

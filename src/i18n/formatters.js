@@ -1,0 +1,16 @@
+import moment from 'moment';
+
+import {findLanguage} from './languages';
+
+export function createFormatters(languageCode) {
+  const {momentLocale} = findLanguage(languageCode);
+  const localizeTime = time => moment(time).locale(momentLocale);
+  return {
+    formatNumber: (value, maximumFractionDigits = 0) =>
+      value.toLocaleString(languageCode, {maximumFractionDigits}),
+    formatDate: time => localizeTime(time).format('ll'),
+    formatDateTime: time => localizeTime(time).format('lll'),
+    formatWeekday: time => localizeTime(time).format('ddd'),
+    formatRelativeTime: time => localizeTime(time).fromNow(),
+  };
+}

@@ -1,0 +1,37 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {VaultScreen} from '../screens/sharing/VaultScreen';
+import {ToolsScreen} from '../screens/tools/ToolsScreen';
+import {ROUTES} from './routeNames';
+import {TabBar} from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator() {
+  const {t} = useTranslation();
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tabs.Screen
+        name={ROUTES.home}
+        component={HomeScreen}
+        options={{title: t('common:tabs.home'), icon: 'home'}}
+      />
+      <Tabs.Screen
+        name={ROUTES.vault}
+        component={VaultScreen}
+        options={{title: t('common:tabs.vault'), icon: 'lock'}}
+      />
+      <Tabs.Screen
+        name={ROUTES.tools}
+        component={ToolsScreen}
+        options={{title: t('common:tabs.tools'), icon: 'build'}}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function DevicesTile() {
+  return null;
+}

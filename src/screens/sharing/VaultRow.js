@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {IconButton} from '../../components/IconButton';
+import {ListRow} from '../../components/ListRow';
+import {useFormatters} from '../../hooks/useFormatters';
+import {ROUTES} from '../../navigation/routeNames';
+
+export const VaultRow = memo(({entry, onOpenOptions}) => {
+  const {t} = useTranslation();
+  const {formatRelativeTime} = useFormatters();
+  const navigation = useNavigation();
+  const security = t(`sharing:vault.security.${entry.security}`);
+  const lastUse = entry.lastUsedAt
+    ? t('sharing:vault.lastUsed', {time: formatRelativeTime(entry.lastUsedAt)})
+    : t('sharing:vault.neverUsed');
+
+  return (
+    <ListRow
+      icon="qr-code-2"
+      title={entry.ssid}
+      subtitle={`${security} · ${lastUse}`}
+      onPress={() => navigation.navigate(ROUTES.qrDisplay, {entryId: entry.id})}
+      action={
+        <IconButton
+          icon="more-vert"
+          color="textSecondary"
+          label={t('sharing:vault.options', {name: entry.ssid})}
+          onPress={() => onOpenOptions(entry)}
+        />
+      }
+    />
+  );
+});
