@@ -20,11 +20,53 @@ export const HEALTH_TARGETS = [
 ];
 
 // Cloudflare. The literals need no DNS, which separates routing faults from DNS faults.
+// `host` stays reachable on networks that block the addresses of public resolvers.
 export const REACHABILITY_TARGET = {
-  host: 'one.one.one.one',
+  host: 'www.cloudflare.com',
+  port: 443,
   ipv4Addresses: ['1.1.1.1', '1.0.0.1'],
   ipv6Addresses: ['2606:4700:4700::1111', '2606:4700:4700::1001'],
 };
+
+// The entries of data/dnsResolvers.js that DNS Compare queries. One with a
+// `regionCode` is queried only when the phone's locale names that region.
+export const COMPARED_RESOLVER_IDS = [
+  'cloudflare',
+  'google',
+  'quad9',
+  'openDns',
+  'adGuard',
+  'aliDns',
+  'dnsPod',
+  'hiNet',
+  'kt',
+];
+
+// Looked up, with random subdomains, to time a resolver. Never connected to.
+export const DNS_TIMING_DOMAINS = [
+  'amazon.com',
+  'apple.com',
+  'bing.com',
+  'cloudflare.com',
+  'microsoft.com',
+];
+
+// Looked up by Ad-block Check. Never connected to. Both StevenBlack/hosts and the
+// AdGuard DNS filter list each one.
+export const AD_DOMAINS = [
+  {owner: 'DoubleClick', domain: 'googleads.g.doubleclick.net'},
+  {owner: 'Google AdSense', domain: 'pagead2.googlesyndication.com'},
+  {owner: 'Amazon Ads', domain: 'aax.amazon-adsystem.com'},
+  {owner: 'Xandr', domain: 'ib.adnxs.com'},
+  {owner: 'Taboola', domain: 'trc.taboola.com'},
+  {owner: 'Outbrain', domain: 'widgets.outbrain.com'},
+  {owner: 'Criteo', domain: 'static.criteo.net'},
+  {owner: 'PubMatic', domain: 'ads.pubmatic.com'},
+  {owner: 'Magnite', domain: 'fastlane.rubiconproject.com'},
+  {owner: 'The Trade Desk', domain: 'match.adsrvr.org'},
+  {owner: 'OpenX', domain: 'us-u.openx.net'},
+  {owner: 'BidSwitch', domain: 'x.bidswitch.net'},
+];
 
 export const RDAP_BOOTSTRAP_URL = 'https://data.iana.org/rdap/dns.json';
 // Registries that run RDAP but are absent from the bootstrap file.
