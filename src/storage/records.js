@@ -39,14 +39,20 @@ async function readValues(keyValueStore, codec, keys) {
   return {values, unreadableKeys};
 }
 
-/** Unreadable text at `key` moves to a quarantine key in the same transaction. */
-async function writeValue(keyValueStore, codec, key, value) {
+/** Resolves the texts that store `value`. Unreadable text at `key` moves to a quarantine key. */
+async function prepareTexts(keyValueStore, codec, key, value) {
   const texts = {[key]: codec.encode(value)};
   const previousText = await keyValueStore.getItem(key);
   if (previousText !== null && codec.decode(previousText) === undefined) {
     texts[`${QUARANTINE_PREFIX}${key}:${Date.now()}`] = previousText;
   }
-  await keyValueStore.setMany(texts);
+  return texts;
+}
+
+async function writeValue(keyValueStore, codec, key, value) {
+  await keyValueStore.setMany(
+    await prepareTexts(keyValueStore, codec, key, value),
+  );
 }
 
 /** Declares one stored value. `read` resolves `{value, unreadableKeys}`. */
@@ -67,7 +73,8 @@ export function defineRecord({key, schema, defaultValue}) {
 
 /**
  * Declares values stored one per key, at `<name>:<value.id>`.
- * `readMany` and `readAll` resolve `{values, unreadableKeys}`.
+ * `readMany` and `readAll` resolve `{values, unreadableKeys}`. `prepareWrite`
+ * resolves the texts for `setMany`, so that several values share one transaction.
  */
 export function defineCollection({name, schema}) {
   const codec = createCodec(schema);
@@ -93,6 +100,8 @@ export function defineCollection({name, schema}) {
       readMany(keyValueStore, await listIds(keyValueStore)),
     write: (keyValueStore, value) =>
       writeValue(keyValueStore, codec, getKey(value.id), value),
+    prepareWrite: (keyValueStore, value) =>
+      prepareTexts(keyValueStore, codec, getKey(value.id), value),
     remove: (keyValueStore, ids) => keyValueStore.removeMany(ids.map(getKey)),
   };
 }
