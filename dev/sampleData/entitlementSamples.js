@@ -1,10 +1,15 @@
 import {entitlementRecord} from '../../src/storage/entitlement';
 
+function writeEntitlement({billing, keyValueStore}, premium) {
+  billing.setPurchaseState(premium ? 'owned' : 'none');
+  return entitlementRecord.write(keyValueStore, {
+    premium,
+    source: 'store',
+    verifiedAt: new Date().toISOString(),
+  });
+}
+
 export const entitlementSamples = {
-  premium: ({keyValueStore}) =>
-    entitlementRecord.write(keyValueStore, {
-      premium: true,
-      source: 'store',
-      verifiedAt: new Date().toISOString(),
-    }),
+  premium: services => writeEntitlement(services, true),
+  lapsedPremium: services => writeEntitlement(services, false),
 };

@@ -5,12 +5,12 @@ import {SPACING} from '../theme/tokens';
 import {ScreenFrame} from './ScreenFrame';
 
 /** A `ScreenFrame` whose `children` scroll in a centred column. `backdrop` is drawn behind them. */
-export function Screen({backdrop, children, ...frameProps}) {
+export function Screen({backdrop, scrollRef, children, ...frameProps}) {
   const scrollProps = useScrollProps({hasFooter: Boolean(frameProps.footer)});
   return (
     <ScreenFrame {...frameProps}>
       {backdrop}
-      <ScrollView {...scrollProps}>
+      <ScrollView ref={scrollRef} {...scrollProps}>
         <View style={styles.content}>{children}</View>
       </ScrollView>
     </ScreenFrame>

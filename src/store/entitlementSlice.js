@@ -6,18 +6,31 @@ import {queueThunk} from './queueThunk';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
-  initialState: entitlementRecord.defaultValue,
+  // `pending` is the store's last answer and is not saved.
+  initialState: {...entitlementRecord.defaultValue, pending: false},
   reducers: {
-    entitlementLoaded: (state, {payload}) => payload.value,
+    entitlementLoaded: (state, {payload}) => ({...state, ...payload.value}),
+    entitlementChanged: (state, {payload}) => ({...state, ...payload}),
   },
   selectors: {
     selectIsPremium: state => state.premium,
+    selectIsPurchasePending: state => state.pending,
+    selectVerifiedAt: state => state.verifiedAt,
+    // An entitlement is first saved when Premium is granted.
+    selectHasLapsed: state => !state.premium && state.verifiedAt !== null,
     selectLimits: state => (state.premium ? PREMIUM_LIMITS : FREE_LIMITS),
   },
 });
 
 const {entitlementLoaded} = entitlementSlice.actions;
-export const {selectIsPremium, selectLimits} = entitlementSlice.selectors;
+export const {entitlementChanged} = entitlementSlice.actions;
+export const {
+  selectHasLapsed,
+  selectIsPremium,
+  selectIsPurchasePending,
+  selectLimits,
+  selectVerifiedAt,
+} = entitlementSlice.selectors;
 
 export function loadEntitlement() {
   return queueThunk(async (dispatch, getState, {keyValueStore}) => {

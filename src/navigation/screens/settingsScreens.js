@@ -1,1 +1,6 @@
-export const settingsScreens = {};
+import {ROUTES} from '../routeNames';
+
+export const settingsScreens = {
+  [ROUTES.premium]: () =>
+    require('../../screens/premium/PremiumScreen').PremiumScreen,
+};

@@ -12,6 +12,7 @@ import {connectionChanged} from '../../store/connectionSlice';
 import {loadLaunchData} from '../../store/launchThunks';
 import {selectSettings} from '../../store/settingsSlice';
 import {useTheme} from '../../theme/ThemeProvider';
+import {useAppStoreRefresh} from './useAppStoreRefresh';
 
 /** Shows `children` once stored data is loaded. A failed read is never taken for a fresh install. */
 export function LaunchGate({children}) {
@@ -21,6 +22,7 @@ export function LaunchGate({children}) {
   const dispatch = useDispatch();
   const {language} = useSelector(selectSettings);
   const {status, start} = useAsyncTask(() => dispatch(loadLaunchData()));
+  useAppStoreRefresh(status === 'succeeded');
 
   useEffect(() => {
     start();

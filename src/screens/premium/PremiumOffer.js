@@ -1,0 +1,92 @@
+import {useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {Button} from '../../components/Button';
+import {Note} from '../../components/Note';
+import {Screen} from '../../components/Screen';
+import {
+  selectHasLapsed,
+  selectIsPurchasePending,
+} from '../../store/entitlementSlice';
+import {BenefitList} from './BenefitList';
+import {OfferCard} from './OfferCard';
+import {PurchaseNotice} from './PurchaseNotice';
+import {usePrice} from './usePrice';
+import {usePurchase} from './usePurchase';
+
+function selectEntitlementStatus(state) {
+  if (selectIsPurchasePending(state)) {
+    return 'pending';
+  }
+  return selectHasLapsed(state) ? 'lapsed' : null;
+}
+
+export function PremiumOffer({reason}) {
+  const {t} = useTranslation();
+  const {price, isPriceLoading, failureStatus, retryPrice} = usePrice();
+  const purchase = usePurchase();
+  const entitlementStatus = useSelector(selectEntitlementStatus);
+  const scrollRef = useRef(null);
+  const status = purchase.status ?? failureStatus ?? entitlementStatus;
+
+  // The buttons are pinned, so their result could otherwise appear off screen.
+  useEffect(() => {
+    if (purchase.status) {
+      scrollRef.current.scrollTo({y: 0, animated: false});
+    }
+  }, [purchase.status]);
+
+  function getButtonProps(requestName, startRequest) {
+    return {
+      isBusy: purchase.runningRequest === requestName,
+      disabled: purchase.runningRequest !== null,
+      onPress() {
+        if (failureStatus) {
+          retryPrice();
+        }
+        startRequest();
+      },
+    };
+  }
+
+  return (
+    <Screen
+      title={t('premium:title')}
+      scrollRef={scrollRef}
+      footer={
+        <Button
+          icon="workspace-premium"
+          label={t('premium:buy')}
+          {...getButtonProps('buy', purchase.startPurchase)}
+        />
+      }
+      secondaryFooter={
+        <Button
+          variant="text"
+          label={t('premium:restore')}
+          {...getButtonProps('restore', purchase.startRestore)}
+        />
+      }>
+      {status && (
+        <PurchaseNotice status={status}>
+          {failureStatus && !purchase.status && (
+            <Button
+              variant="text"
+              icon="refresh"
+              label={t('common:actions.tryAgain')}
+              onPress={retryPrice}
+            />
+          )}
+        </PurchaseNotice>
+      )}
+      <OfferCard
+        reason={reason}
+        price={price}
+        isPriceLoading={isPriceLoading}
+      />
+      <BenefitList highlightedId={reason} />
+      <Note icon="wifi">{t('premium:sharingIsFree')}</Note>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+
+import {useAction} from '../../hooks/useAction';
+import {buyPremium, restorePremium} from '../../store/entitlementThunks';
+import {getFailureStatus, getResultStatus} from './purchaseStatus';
+
+/**
+ * Runs Buy or Restore, one at a time. `runningRequest` is `buy`, `restore` or
+ * `null`, and `status` is the `PURCHASE_STATUSES` key of the last result.
+ */
+export function usePurchase() {
+  const dispatch = useDispatch();
+  const [lastRequest, setLastRequest] = useState(null);
+  const [status, setStatus] = useState(null);
+
+  const {run, isRunning} = useAction(async (requestName, thunk) => {
+    setLastRequest(requestName);
+    setStatus(null);
+    setStatus(await dispatch(thunk).then(getResultStatus, getFailureStatus));
+  });
+
+  return {
+    status,
+    runningRequest: isRunning ? lastRequest : null,
+    startPurchase: () => run('buy', buyPremium()),
+    startRestore: () => run('restore', restorePremium()),
+    clearStatus: () => setStatus(null),
+  };
+}
