@@ -11,6 +11,8 @@ export function createFormatters(languageCode) {
     formatDate: time => localizeTime(time).format('ll'),
     formatDateTime: time => localizeTime(time).format('lll'),
     formatWeekday: time => localizeTime(time).format('ddd'),
+    formatDuration: seconds =>
+      moment.duration(seconds, 'seconds').locale(momentLocale).humanize(),
     formatRelativeTime: time => localizeTime(time).fromNow(),
   };
 }

@@ -13,7 +13,7 @@ import {showSavedCode} from './showSavedCode';
 import {useGenerateCode} from './useGenerateCode';
 import {useNetworkForm} from './useNetworkForm';
 
-export function ShareScreen({navigation}) {
+export function ShareScreen({navigation, route}) {
   const {t} = useTranslation();
   const form = useNetworkForm(useWifiDraft());
   const generateCode = useGenerateCode(form);
@@ -42,6 +42,9 @@ export function ShareScreen({navigation}) {
           onSaved={entryId => showSavedCode(navigation, entryId)}
         />
       }>
+      {route.params?.hasNewPassword && (
+        <Note tone="warning">{t('sharing:form.newPassword')}</Note>
+      )}
       <NetworkFields form={form} onSubmit={generateCode} />
       <Note icon="lock">{t('sharing:form.privacyNote')}</Note>
       <DiscardGuard hasUnsavedInput={form.isDirty} />

@@ -1,0 +1,28 @@
+// Matching time grows faster than the length, and no Wi-Fi password is longer than 64.
+export const MAX_CHECKED_LENGTH = 128;
+
+let estimator;
+
+/** Builds the dictionaries on first use, which takes a noticeable moment. */
+function getEstimator() {
+  if (!estimator) {
+    const {ZxcvbnFactory} = require('@zxcvbn-ts/core');
+    const {adjacencyGraphs, dictionary} = require('@zxcvbn-ts/language-common');
+    estimator = new ZxcvbnFactory({dictionary, graphs: adjacencyGraphs});
+  }
+  return estimator;
+}
+
+/**
+ * Returns zxcvbn's `score` from 0 to 4 and its advice codes. `guessSeconds` is
+ * for an offline attack on a slow hash, which is how a Wi-Fi password is attacked.
+ */
+export function checkPasswordStrength(password) {
+  const {score, crackTimes, feedback} = getEstimator().check(password);
+  return {
+    score,
+    guessSeconds: crackTimes.offlineSlowHashingXPerSecond.seconds,
+    warningCode: feedback.warning,
+    suggestionCodes: feedback.suggestions,
+  };
+}
