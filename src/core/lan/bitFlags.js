@@ -1,0 +1,4 @@
+export function hasFlag(flags, mask) {
+  // eslint-disable-next-line no-bitwise
+  return (flags & mask) !== 0;
+}
