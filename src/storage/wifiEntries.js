@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import {didResolve} from '../core/didResolve';
 import {SECURITY_TYPES} from '../core/wifi/validation';
 import {defineCollection, timestampSchema} from './records';
 
@@ -17,13 +18,6 @@ export const wifiEntryCollection = defineCollection({
     lastUsedAt: v.nullable(timestampSchema),
   }),
 });
-
-function didResolve(promise) {
-  return promise.then(
-    () => true,
-    () => false,
-  );
-}
 
 /**
  * Deletes the password of a replaced or removed `entry`. On failure it restores
