@@ -10,6 +10,7 @@ import {ServicesContext} from './src/hooks/useServices';
 import {WifiDraftProvider} from './src/hooks/useWifiDraft';
 import {createI18n} from './src/i18n/createI18n';
 import {RootNavigator} from './src/navigation/RootNavigator';
+import {RewardedAdModal} from './src/screens/diagnostics/speed/RewardedAdModal';
 import {LaunchGate} from './src/screens/launch/LaunchGate';
 import {createStore} from './src/store/createStore';
 import {ThemeProvider} from './src/theme/ThemeProvider';
@@ -32,6 +33,7 @@ export default function App({services}) {
                     <WifiDraftProvider>
                       <RootNavigator />
                     </WifiDraftProvider>
+                    <RewardedAdModal />
                   </LaunchGate>
                 </ErrorBoundary>
               </ThemeProvider>

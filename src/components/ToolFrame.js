@@ -2,14 +2,13 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
-import {useServices} from '../hooks/useServices';
 import {BusyCard} from './BusyCard';
-import {Button} from './Button';
 import {CopyButton} from './CopyButton';
 import {FailureCard} from './FailureCard';
-import {HeaderButton} from './HeaderButton';
 import {Note} from './Note';
+import {RunButton} from './RunButton';
 import {Screen} from './Screen';
+import {ShareResultButton} from './ShareResultButton';
 import {Surface} from './Surface';
 import {TextField} from './TextField';
 import {ToolIntro} from './ToolIntro';
@@ -45,7 +44,6 @@ export function ToolFrame({
   children,
 }) {
   const {t} = useTranslation();
-  const {shareSheet} = useServices();
   const {status, isRunning} = task;
   const resultText =
     status === 'succeeded' && formatResult
@@ -62,29 +60,15 @@ export function ToolFrame({
     }
   }, [isRunning]);
 
-  const runButton = isRunning ? (
-    <Button
-      variant="secondary"
-      label={t('common:actions.stop')}
-      onPress={task.stop}
-    />
-  ) : (
-    <Button label={runLabel ?? defaultRunLabel} onPress={onRun} />
+  const runButton = (
+    <RunButton task={task} label={runLabel ?? defaultRunLabel} onRun={onRun} />
   );
 
   return (
     <Screen
       title={title}
       footer={field ? null : runButton}
-      actions={
-        resultText && (
-          <HeaderButton
-            icon="ios-share"
-            label={t('common:tool.shareResult')}
-            onPress={() => shareSheet.shareText(resultText)}
-          />
-        )
-      }>
+      actions={resultText && <ShareResultButton text={resultText} />}>
       {field && (
         <Surface>
           <TextField

@@ -25,6 +25,7 @@ export const ROUTES = {
   mdnsBrowser: 'MdnsBrowser',
 
   healthTest: 'HealthTest',
+  healthRun: 'HealthRun',
   speedTest: 'SpeedTest',
   slowNetwork: 'SlowNetwork',
   dnsCompare: 'DnsCompare',

@@ -1,3 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import {useStoredValue} from '../../hooks/useStoredValue';
+import {ROUTES} from '../../navigation/routeNames';
+import {loadSpeedHistory, selectSpeedHistory} from '../../store/speedSlice';
+import {useSpeedFormatters} from '../diagnostics/speed/useSpeedFormatters';
+import {HomeTile} from './HomeTile';
+
 export function SpeedTile() {
-  return null;
+  const {t} = useTranslation();
+  const {formatSpeed} = useSpeedFormatters();
+  const [lastRun] = useStoredValue(selectSpeedHistory, loadSpeedHistory).runs;
+  return (
+    <HomeTile
+      icon="speed"
+      title={t('speed:tile.title')}
+      subtitle={
+        lastRun ? formatSpeed(lastRun.mbps) : t('speed:tile.invitation')
+      }
+      route={ROUTES.speedTest}
+    />
+  );
 }

@@ -1,0 +1,68 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Modal from 'react-native-modal';
+
+import {useServices} from '../../../hooks/useServices';
+import {HouseAd} from './HouseAd';
+import {useCountdown} from './useCountdown';
+
+const AD_DURATION_SECONDS = 15;
+const FADE_DURATION_MS = 180;
+
+/** Presents the bundled ad when `ads.showRewardedAd()` is called. */
+export function RewardedAdModal() {
+  const {t} = useTranslation();
+  const {ads} = useServices();
+  const [isVisible, setIsVisible] = useState(false);
+  const {remainingSeconds, reset} = useCountdown(
+    AD_DURATION_SECONDS,
+    isVisible,
+  );
+  const resolveOutcomeRef = useRef(null);
+
+  useEffect(
+    () =>
+      ads.registerPresenter(() => {
+        reset();
+        setIsVisible(true);
+        return new Promise(resolve => {
+          resolveOutcomeRef.current = resolve;
+        });
+      }),
+    [ads, reset],
+  );
+
+  const close = () => setIsVisible(false);
+
+  // The outcome waits until this modal is hidden, because another can follow it.
+  function reportOutcome() {
+    resolveOutcomeRef.current(remainingSeconds === 0 ? 'completed' : 'skipped');
+  }
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={t('speed:ad.label')}
+      hasBackdrop={false}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      animationInTiming={FADE_DURATION_MS}
+      animationOutTiming={FADE_DURATION_MS}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onBackButtonPress={close}
+      onModalHide={reportOutcome}
+      style={styles.modal}>
+      <HouseAd
+        durationSeconds={AD_DURATION_SECONDS}
+        remainingSeconds={remainingSeconds}
+        onClose={close}
+      />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {margin: 0},
+});
