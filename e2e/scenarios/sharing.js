@@ -54,7 +54,12 @@ module.exports = [
       await showCode(app);
       await app.press(app.t('sharing:colors.names.sunset'), 'radio');
       await app.press(app.t('common:password.show'));
-      await app.page.getByRole('img').last().scrollIntoViewIfNeeded();
+      await app
+        .findControl(
+          'img',
+          app.t('sharing:code.imageLabel', {name: NETWORK.ssid}),
+        )
+        .scrollIntoViewIfNeeded();
     },
   },
   {

@@ -37,7 +37,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // A line height misaligns single-line text on iOS.
   const {lineHeight, ...textStyle} = getTextStyle(variant, textScale);
-  const validBorderColor = isFocused ? colors.accent : colors.outline;
+  // The accent colour is too close to the error colour to mark focus.
+  const validBorderColor = isFocused ? colors.text : colors.outline;
 
   return (
     <View style={styles.field}>

@@ -16,14 +16,23 @@ export function VerdictCard({
 }) {
   const {colors, isSingleColumn} = useTheme();
   const {color, container} = TONES[tone];
+  // A card tinted with the accent colour would read as an error.
+  const isInformation = tone === 'accent';
   useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
-    <View style={[styles.card, {backgroundColor: colors[container]}]}>
+    <View
+      style={[
+        styles.card,
+        {backgroundColor: colors[isInformation ? 'surface' : container]},
+      ]}>
       <View style={[styles.summary, !isSingleColumn && styles.row]}>
         <Icon name={icon} size={28} color={color} />
         <View style={[styles.text, !isSingleColumn && styles.rowText]}>
-          <AppText role="heading" variant="title" color={color}>
+          <AppText
+            role="heading"
+            variant="title"
+            color={isInformation ? 'text' : color}>
             {title}
           </AppText>
           {message && <AppText variant="secondary">{message}</AppText>}

@@ -43,7 +43,10 @@ export function ColorPresetPicker({value, onChange}) {
                 ? navigation.navigate(ROUTES.premium, {reason: 'colors'})
                 : onChange(index)
             }>
-            <Svg width={SIZES.touchTarget} height={SIZES.touchTarget}>
+            <Svg
+              aria-hidden
+              width={SIZES.touchTarget}
+              height={SIZES.touchTarget}>
               <Defs>
                 <LinearGradient id={preset.name} x1="0" y1="0" x2="1" y2="1">
                   <Stop offset="0" stopColor={preset.colors[0]} />

@@ -1,12 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
 import {CopyIconButton} from '../../components/CopyIconButton';
 import {DetailRow} from '../../components/DetailRow';
 import {SecretText} from '../../components/SecretText';
 import {VisibilityButton} from '../../components/VisibilityButton';
-import {SPACING} from '../../theme/tokens';
 
 // A fixed length, so the mask does not reveal the password's.
 const MASK = '••••••••';
@@ -20,30 +17,19 @@ export function PasswordRow({password, isVisible, onChangeVisibility}) {
     return <DetailRow label={label} value={t('sharing:code.noPassword')} />;
   }
   return (
-    <View style={styles.row}>
-      <View
-        accessible
-        role="group"
-        aria-label={isVisible ? undefined : t('sharing:code.passwordHidden')}
-        style={styles.text}>
-        <AppText variant="secondary" color="textSecondary">
-          {label}
-        </AppText>
-        <SecretText password={isVisible ? password : MASK} />
-      </View>
-      <VisibilityButton isVisible={isVisible} onChange={onChangeVisibility} />
-      <CopyIconButton isSensitive name={label} text={password} />
-    </View>
+    <DetailRow
+      label={label}
+      variant="password"
+      value={isVisible ? <SecretText password={password} /> : MASK}
+      actions={
+        <>
+          <VisibilityButton
+            isVisible={isVisible}
+            onChange={onChangeVisibility}
+          />
+          <CopyIconButton isSensitive name={label} text={password} />
+        </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
-  text: {flex: 1},
-});
