@@ -1,0 +1,73 @@
+import {findScannedNetwork} from '../../../src/core/devices/networkIdentity';
+import {
+  createFoundDevice,
+  createRouter,
+  createScan,
+  mergeScans,
+} from '../../support/deviceFixtures';
+
+const HOME_DEVICES = [
+  createFoundDevice(5, {name: 'NAS'}),
+  createFoundDevice(6, {name: 'TV'}),
+];
+const OTHER_DEVICES = [
+  createFoundDevice(5, {name: 'Till'}),
+  createFoundDevice(9, {name: 'Camera'}),
+];
+
+test.each([
+  ['the router has the same identifier', 'uuid:a', 'uuid:a', OTHER_DEVICES],
+  ['neither router has an identifier', null, null, OTHER_DEVICES],
+  [
+    'the identifier was lost but the devices match',
+    'uuid:a',
+    null,
+    HOME_DEVICES,
+  ],
+  ['an identifier appears and the devices match', null, 'uuid:a', HOME_DEVICES],
+])('a network is recognised when %s', (_, knownId, foundId, devices) => {
+  const network = mergeScans([createRouter(knownId), ...HOME_DEVICES]);
+  const scan = createScan(2, [createRouter(foundId), ...devices]);
+
+  expect(findScannedNetwork([network], scan)).toBe(network);
+});
+
+test.each([
+  ['the router has another identifier', 'uuid:a', 'uuid:b', HOME_DEVICES],
+  [
+    'there is no identifier and the devices differ',
+    'uuid:a',
+    null,
+    OTHER_DEVICES,
+  ],
+  [
+    'an identifier appears and the devices differ',
+    null,
+    'uuid:a',
+    OTHER_DEVICES,
+  ],
+])('a network is new when %s', (_, knownId, foundId, devices) => {
+  const network = mergeScans([createRouter(knownId), ...HOME_DEVICES]);
+  const scan = createScan(2, [createRouter(foundId), ...devices]);
+
+  expect(findScannedNetwork([network], scan)).toBeUndefined();
+});
+
+test.each([{subnet: '192.168.1.0/25'}, {gateway: '192.168.1.254'}])(
+  'a network is new with %j',
+  fields => {
+    const scan = createScan(2, HOME_DEVICES, fields);
+
+    expect(
+      findScannedNetwork([mergeScans(HOME_DEVICES)], scan),
+    ).toBeUndefined();
+  },
+);
+
+test('a scan that lost the identifier prefers the network with its devices', () => {
+  const home = mergeScans([createRouter('uuid:a'), ...HOME_DEVICES]);
+  const other = mergeScans([createRouter(null), ...OTHER_DEVICES]);
+  const scan = createScan(2, [createRouter(null), ...HOME_DEVICES]);
+
+  expect(findScannedNetwork([other, home], scan)).toBe(home);
+});
