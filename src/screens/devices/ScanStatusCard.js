@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Note} from '../../components/Note';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Surface} from '../../components/Surface';
+import {isPresent} from '../../core/devices/knownDevices';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useFormatters} from '../../hooks/useFormatters';
+import {SPACING} from '../../theme/tokens';
+
+/** The device count of `network`, with the `status` and `progress` of `useDeviceScan`. */
+export function ScanStatusCard({network, status, progress}) {
+  const {t} = useTranslation();
+  const {formatRelativeTime} = useFormatters();
+  const title = t('devices:deviceCount', {
+    count: network?.devices.filter(isPresent).length ?? 0,
+  });
+  const progressText = progress
+    ? t('devices:scan.progress', progress)
+    : t('devices:scan.running');
+  useAnnouncement(
+    {running: t('devices:scan.running'), succeeded: title}[status],
+  );
+
+  return (
+    <Surface>
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {status === 'running'
+            ? progressText
+            : t('devices:scan.scannedAt', {
+                time: formatRelativeTime(network.scannedAt),
+              })}
+        </AppText>
+      </View>
+      {status === 'running' && (
+        <ProgressBar
+          label={t('devices:scan.running')}
+          fraction={
+            progress?.totalCount
+              ? progress.checkedCount / progress.totalCount
+              : 0
+          }
+        />
+      )}
+      {status === 'stopped' && (
+        <Note tone="warning">{t('devices:scan.stopped')}</Note>
+      )}
+      {status === 'saveFailed' && (
+        <Note tone="error">{t('devices:scan.saveFailed')}</Note>
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+});
