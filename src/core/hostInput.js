@@ -8,7 +8,7 @@ const MAX_HOST_LENGTH = 253;
 const MAX_PORT = 65535;
 
 const URL_PATTERN = /^([a-z][a-z0-9+.-]*:\/\/|\/\/)?([^/\\?#]*)([^#]*)/i;
-const AUTHORITY_PATTERN = /^(?:\[(.*)\]|([^:]*))(?::(.*))?$/;
+const AUTHORITY_PATTERN = /^(?:\[([^\]:]*:[^\]]*)\]|([^:]*))(?::(.*))?$/;
 const HOST_CHARACTERS = /^[\p{L}\p{M}\p{N}._·・-]+$/u;
 const LABEL_PATTERN = /^(?!-)[a-z0-9_-]{0,62}[a-z0-9_]$/;
 

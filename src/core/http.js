@@ -14,11 +14,15 @@ export function assertHttpSuccess({statusCode}) {
   }
 }
 
-/** Parses a JSON `body` against `schema`. A captive portal's page is an `invalidResponse`. */
-export function parseJsonBody(body, schema) {
+export function assertBodyNotEmpty(body) {
   if (body.trim() === '') {
     throw new CodedError('emptyResponse', 'The response body is empty');
   }
+}
+
+/** Parses a JSON `body` against `schema`. A captive portal's page is an `invalidResponse`. */
+export function parseJsonBody(body, schema) {
+  assertBodyNotEmpty(body);
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), body);
   if (!result.success) {
     throw new CodedError(

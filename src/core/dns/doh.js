@@ -1,3 +1,4 @@
+import {Buffer} from 'buffer';
 import * as v from 'valibot';
 
 import {DOH_URL} from '../../config';
@@ -18,8 +19,26 @@ const responseSchema = v.object({
   ),
 });
 
+function unescapeCharacterString(text) {
+  return text.replace(/((?:\\\d{3})+)|\\(.)/g, (_, decimalBytes, character) =>
+    decimalBytes
+      ? Buffer.from(decimalBytes.match(/\d{3}/g).map(Number)).toString('utf8')
+      : character,
+  );
+}
+
+/** A TXT record arrives as quoted strings of up to 255 bytes, or already joined. */
+function decodeTxtData(data) {
+  if (!data.startsWith('"')) {
+    return data;
+  }
+  return [...data.matchAll(/"((?:[^"\\]|\\.)*)"/g)]
+    .map(([, text]) => unescapeCharacterString(text))
+    .join('');
+}
+
 /**
- * Resolves `{nameExists, records}`, where `records` holds the `data` of each
+ * Resolves `{nameExists, records}`, where `records` holds the text of each
  * answer of `type`. A server failure rejects, because it does not prove absence.
  */
 export async function queryDoh(net, {name, type, signal}) {
@@ -45,6 +64,6 @@ export async function queryDoh(net, {name, type, signal}) {
     nameExists: status === STATUS_NO_ERROR,
     records: answers
       .filter(answer => answer.type === RECORD_TYPE_CODES[type])
-      .map(answer => answer.data),
+      .map(({data}) => (type === 'TXT' ? decodeTxtData(data) : data)),
   };
 }
