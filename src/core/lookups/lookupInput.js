@@ -1,0 +1,73 @@
+// Each validator returns the parsed value, or `{errorCode}` as `validateHostInput` does.
+import ipaddr from 'ipaddr.js';
+import {getDomain} from 'tldts';
+
+import {CodedError} from '../errors';
+import {validateHostInput} from '../hostInput';
+import {normalizeTypedText} from '../textInput';
+
+const DEFAULT_WEB_PORTS = [null, 80, 443];
+// Matches `user@host`, `mailto:user@host` and `Display Name <user@host>`.
+const EMAIL_ADDRESS_PATTERN = /^(?:[^<]*<)?[^\s@/<]*@([^@>]*)>?$/;
+const UNSAFE_PATH_CHARACTERS = /[^\w\-.~!$&'()*+,;=:@/?%]+|%(?![\da-f]{2})/gi;
+// `encodeURIComponent` throws on a lone surrogate.
+const WELL_FORMED_TEXT_PATTERN =
+  /^(?:[^\ud800-\udfff]|[\ud800-\udbff][\udc00-\udfff])*$/;
+
+function validateDomainInput(text) {
+  const {host, errorCode} = validateHostInput(text);
+  if (errorCode) {
+    return {errorCode};
+  }
+  if (ipaddr.isValid(host)) {
+    return {errorCode: 'ipAddress'};
+  }
+  return host.includes('.') ? {domain: host} : {errorCode: 'incompleteDomain'};
+}
+
+/** Returns the `{domain}` that a registry holds: `www.example.co.uk` gives `example.co.uk`. */
+export function validateRegistrableDomainInput(text) {
+  const result = validateDomainInput(text);
+  if (result.errorCode) {
+    return result;
+  }
+  const domain = getDomain(result.domain);
+  return domain ? {domain} : {errorCode: 'incompleteDomain'};
+}
+
+/** Returns the `{domain}` of a typed host or email address. */
+export function validateMailDomainInput(text) {
+  const hostText = EMAIL_ADDRESS_PATTERN.exec(normalizeTypedText(text))?.[1];
+  return hostText === ''
+    ? {errorCode: 'incompleteDomain'}
+    : validateDomainInput(hostText ?? text);
+}
+
+/** Returns an HTTPS `{url}` whatever scheme was typed, since release builds block cleartext. */
+export function validateUrlInput(text) {
+  const {host, port, path, errorCode} = validateHostInput(text);
+  if (errorCode) {
+    return {errorCode};
+  }
+  if (!WELL_FORMED_TEXT_PATTERN.test(path)) {
+    return {errorCode: 'invalidCharacter'};
+  }
+  const urlHost = host.includes(':') ? `[${host}]` : host;
+  const urlPort = DEFAULT_WEB_PORTS.includes(port) ? '' : `:${port}`;
+  const urlPath = path
+    .replace(/^[/\\]?/, '/')
+    .replace(UNSAFE_PATH_CHARACTERS, encodeURIComponent);
+  return {url: `https://${urlHost}${urlPort}${urlPath}`};
+}
+
+/** Returns the `domain` that `validate` reads from `text`, or throws `invalidInput`. */
+export function requireDomain(validate, text) {
+  const {domain, errorCode} = validate(text);
+  if (errorCode) {
+    throw new CodedError(
+      'invalidInput',
+      `domain was refused with errorCode=${errorCode}`,
+    );
+  }
+  return domain;
+}
