@@ -1,0 +1,137 @@
+import {
+  getDomainVerdict,
+  getExpiryTime,
+  getStatusMeanings,
+} from '../../../core/lookups/registration/domainStatus';
+import {createPeriod} from '../lookupParts/createPeriod';
+import {formatHost, omitEmptyRows} from '../lookupParts/report';
+
+const VERDICT_STYLES = {
+  registered: {tone: 'success'},
+  expiringSoon: {tone: 'warning', icon: 'schedule'},
+  expired: {tone: 'error'},
+  suspended: {tone: 'error'},
+  pendingDelete: {tone: 'error'},
+  notRegistered: {tone: 'neutral', icon: 'search-off'},
+  reserved: {tone: 'neutral', icon: 'lock'},
+  noService: {tone: 'warning', icon: 'help'},
+  unknownTld: {tone: 'warning', icon: 'help'},
+};
+
+/** Formats the calendar date that the registry wrote, whatever the phone's time zone. */
+function formatRegistryDate(formatDate, isoText) {
+  return isoText && formatDate(isoText.split('T')[0]);
+}
+
+function createRegistrationPeriod(
+  {t, formatDate},
+  {createdAt, expiresAt},
+  tone,
+) {
+  return createPeriod(t, {
+    startTime: createdAt,
+    endTime: getExpiryTime(expiresAt),
+    tone,
+    rows: [
+      {
+        label: t('lookups:domainLookup.createdAt'),
+        value: formatRegistryDate(formatDate, createdAt),
+      },
+      {
+        label: t('lookups:domainLookup.expiresAt'),
+        value: formatRegistryDate(formatDate, expiresAt),
+      },
+    ],
+  });
+}
+
+function createRegistrationRows({t, formatDate}, result) {
+  const createRequiredRow = (label, value) => ({
+    label,
+    value,
+    note: value ? null : t('lookups:domainLookup.notPublished'),
+  });
+  // With an expiry date, the period card shows both dates.
+  const dateRows = result.expiresAt
+    ? []
+    : [
+        createRequiredRow(
+          t('lookups:domainLookup.createdAt'),
+          formatRegistryDate(formatDate, result.createdAt),
+        ),
+        createRequiredRow(t('lookups:domainLookup.expiresAt'), null),
+      ];
+  return [
+    createRequiredRow(t('lookups:domainLookup.registrar'), result.registrar),
+    createRequiredRow(t('lookups:domainLookup.registrant'), result.registrant),
+    ...dateRows,
+    {
+      label: t('lookups:domainLookup.updatedAt'),
+      value: formatRegistryDate(formatDate, result.updatedAt),
+    },
+    {
+      label: t('lookups:domainLookup.status'),
+      value: getStatusMeanings(result.statuses)
+        .map(meaning => t(`lookups:domainLookup.statuses.${meaning}`))
+        .join('\n'),
+      note: result.statuses.join(', '),
+    },
+    {
+      label: t('lookups:domainLookup.abuseEmail'),
+      value: result.abuseEmail,
+      isCopyable: true,
+    },
+  ];
+}
+
+function createTechnicalRows(t, {nameServers, hasDnssec, source}) {
+  const dnssecState = hasDnssec ? 'signed' : 'unsigned';
+  return [
+    {
+      label: t('lookups:domainLookup.nameServers'),
+      value: nameServers.join('\n'),
+      isCode: true,
+    },
+    {
+      label: 'DNSSEC',
+      value:
+        hasDnssec === null
+          ? null
+          : t(`lookups:domainLookup.dnssec.${dnssecState}`),
+    },
+    {
+      label: t('lookups:domainLookup.source'),
+      value: source && `${source.host} (${source.protocol})`,
+    },
+  ];
+}
+
+export function createDomainReport(result, context) {
+  const {t} = context;
+  const verdictId = getDomainVerdict(result, Date.now());
+  const verdictStyle = VERDICT_STYLES[verdictId];
+  return {
+    verdict: {
+      ...verdictStyle,
+      title: t(`lookups:domainLookup.verdicts.${verdictId}.title`),
+      message: t(`lookups:domainLookup.verdicts.${verdictId}.message`, {
+        domain: formatHost(result.domain),
+      }),
+    },
+    registryUrl: verdictId === 'noService' ? result.registryUrl : null,
+    period:
+      result.expiresAt &&
+      createRegistrationPeriod(context, result, verdictStyle.tone),
+    sections: omitEmptyRows([
+      {
+        title: t('lookups:domainLookup.registrationTitle'),
+        rows: result.registered ? createRegistrationRows(context, result) : [],
+      },
+      {
+        title: t('lookups:technicalTitle'),
+        rows: createTechnicalRows(t, result),
+      },
+    ]),
+    rawReply: result.source?.rawReply,
+  };
+}

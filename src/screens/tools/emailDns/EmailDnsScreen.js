@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+
+import {checkEmailDns} from '../../../core/lookups/emailDns';
+import {validateMailDomainInput} from '../../../core/lookups/lookupInput';
+import {HostLookupFrame} from '../lookupParts/HostLookupFrame';
+import {createEmailReport} from './createEmailReport';
+import {EmailDnsResult} from './EmailDnsResult';
+
+export function EmailDnsScreen() {
+  const {t} = useTranslation();
+  return (
+    <HostLookupFrame
+      toolId="emailDns"
+      icon="mark-email-read"
+      fieldProps={{
+        label: t('lookups:fields.domain'),
+        keyboardType: 'email-address',
+      }}
+      validateInput={validateMailDomainInput}
+      runLookup={checkEmailDns}
+      createReport={createEmailReport}
+      ResultView={EmailDnsResult}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import COUNTRY_NAMES from '../../../data/countryNames.json';
+import {omitEmptyRows} from '../lookupParts/report';
+
+export function createIdentityReport(
+  {ip, ipVersion, countryCode, isp},
+  {t, language},
+) {
+  const createRequiredRow = (label, value) => ({
+    label,
+    value,
+    note: value ? null : t('lookups:publicIdentity.unknown'),
+  });
+  const rows = [
+    createRequiredRow(t('lookups:publicIdentity.isp'), isp?.name),
+    createRequiredRow(
+      t('lookups:publicIdentity.country'),
+      COUNTRY_NAMES[language][countryCode] ?? countryCode,
+    ),
+    {
+      label: t('lookups:publicIdentity.network'),
+      value: isp && `AS${isp.asn} · ${isp.prefix}`,
+      isCopyable: true,
+    },
+  ];
+  return {
+    subject: ip,
+    ipVersion,
+    verdict: {
+      title: t('lookups:publicIdentity.verdict.title'),
+      message: t('lookups:publicIdentity.verdict.message'),
+    },
+    sections: omitEmptyRows([
+      {title: t('lookups:publicIdentity.detailsTitle'), rows},
+    ]),
+  };
+}
