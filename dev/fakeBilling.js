@@ -13,12 +13,23 @@ const OUTCOMES = [
   'unreachable',
   'pending',
   'refunded',
+  'unavailable',
+  'unverified',
   // Bought on another phone: only `restore` and `buyPremium` find the purchase.
   'ownedElsewhere',
 ];
 
 // What a pending purchase becomes under each outcome that settles it.
 const SETTLED_STATES = {success: 'owned', cancelled: 'none', refused: 'none'};
+
+function throwOnFailure(outcome, failingOutcomes) {
+  if (failingOutcomes.includes(outcome)) {
+    throw new CodedError(
+      outcome,
+      `Simulated store failure: outcome=${outcome}`,
+    );
+  }
+}
 
 /**
  * A store account whose purchase state is `none`, `pending` or `owned`. Switching
@@ -45,9 +56,7 @@ export function createFakeBilling({initialItems = {}, onChange} = {}) {
   /** Resolves the outcome of one request, after applying its effect on the account. */
   async function simulateRequest() {
     const outcome = outcomeSwitch.getOutcome();
-    if (outcome === 'unreachable') {
-      throw new CodedError('unreachable', 'Simulated outcome=unreachable');
-    }
+    throwOnFailure(outcome, ['unreachable', 'unavailable']);
     if (outcome === 'slow') {
       await sleepFor(SLOW_RESPONSE_MS);
     } else if (outcome === 'refunded') {
@@ -72,17 +81,13 @@ export function createFakeBilling({initialItems = {}, onChange} = {}) {
     },
     async buyPremium() {
       const outcome = await simulateRequest();
-      if (outcome === 'cancelled' || outcome === 'refused') {
-        throw new CodedError(outcome, `Simulated outcome=${outcome}`);
-      }
+      throwOnFailure(outcome, ['cancelled', 'refused', 'unverified']);
       setPurchaseState(outcome === 'pending' ? 'pending' : 'owned');
       return buildEntitlement('store');
     },
     async restore() {
       const outcome = await simulateRequest();
-      if (outcome === 'cancelled') {
-        throw new CodedError('cancelled', 'Simulated outcome=cancelled');
-      }
+      throwOnFailure(outcome, ['cancelled']);
       if (outcome === 'ownedElsewhere') {
         setPurchaseState('owned');
       }

@@ -1,3 +1,4 @@
+import {appUpdateSamples} from './appUpdateSamples';
 import {deviceSamples} from './deviceSamples';
 import {entitlementSamples} from './entitlementSamples';
 import {measurementSamples} from './measurementSamples';
@@ -7,6 +8,7 @@ import {vaultSamples} from './vaultSamples';
 const SAMPLES = {
   ...vaultSamples,
   ...entitlementSamples,
+  ...appUpdateSamples,
   ...deviceSamples,
   ...measurementSamples,
 };

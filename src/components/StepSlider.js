@@ -7,7 +7,8 @@ import {IconButton} from './IconButton';
 
 /**
  * A slider over the integers from `min` to `max`, between two buttons that move
- * it one step. Screen readers use the buttons.
+ * it one step. Screen readers use the buttons. With `onPreview`, a drag reports
+ * to it and calls `onChange` only on release.
  */
 export function StepSlider({
   value,
@@ -16,6 +17,7 @@ export function StepSlider({
   decreaseLabel,
   increaseLabel,
   onChange,
+  onPreview,
 }) {
   const {colors} = useTheme();
   return (
@@ -33,7 +35,8 @@ export function StepSlider({
           maximumValue={max}
           step={1}
           tapToSeek
-          onValueChange={onChange}
+          onValueChange={onPreview ?? onChange}
+          onSlidingComplete={onPreview && onChange}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.primary}

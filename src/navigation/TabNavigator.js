@@ -1,7 +1,9 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 
+import {useAvailableUpdate} from '../hooks/useAvailableUpdate';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {VaultScreen} from '../screens/sharing/VaultScreen';
 import {ToolsScreen} from '../screens/tools/ToolsScreen';
 import {ROUTES} from './routeNames';
@@ -15,6 +17,8 @@ function renderTabBar(props) {
 
 export function TabNavigator() {
   const {t} = useTranslation();
+  const update = useAvailableUpdate();
+  const badgeLabel = update && !update.isSeen ? update.label : null;
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tabs.Screen
@@ -31,6 +35,15 @@ export function TabNavigator() {
         name={ROUTES.tools}
         component={ToolsScreen}
         options={{title: t('common:tabs.tools'), icon: 'build'}}
+      />
+      <Tabs.Screen
+        name={ROUTES.settings}
+        component={SettingsScreen}
+        options={{
+          title: t('common:tabs.settings'),
+          icon: 'settings',
+          badgeLabel,
+        }}
       />
     </Tabs.Navigator>
   );

@@ -2,8 +2,10 @@ import * as v from 'valibot';
 
 import {defineRecord, timestampSchema} from './records';
 
+export const ENTITLEMENT_KEY = 'entitlement';
+
 export const entitlementRecord = defineRecord({
-  key: 'entitlement',
+  key: ENTITLEMENT_KEY,
   schema: v.object({
     premium: v.boolean(),
     source: v.picklist(['store', 'restore']),

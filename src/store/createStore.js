@@ -5,6 +5,7 @@ import {appUpdateSlice} from './appUpdateSlice';
 import {connectionSlice} from './connectionSlice';
 import {devicesSlice} from './devicesSlice';
 import {entitlementSlice} from './entitlementSlice';
+import {dataErased} from './eraseThunks';
 import {healthSlice} from './healthSlice';
 import {settingsSlice} from './settingsSlice';
 import {speedSlice} from './speedSlice';
@@ -12,7 +13,7 @@ import {storageSlice} from './storageSlice';
 import {vaultSlice} from './vaultSlice';
 import {wakeTargetsSlice} from './wakeTargetsSlice';
 
-const reducer = combineSlices(
+const combinedReducer = combineSlices(
   appUpdateSlice,
   connectionSlice,
   devicesSlice,
@@ -25,10 +26,19 @@ const reducer = combineSlices(
   wakeTargetsSlice,
 );
 
+/** After `dataErased`, each slice that is not passed on returns to its initial state. */
+function rootReducer(state, action) {
+  if (dataErased.match(action)) {
+    const {connection, entitlement} = state;
+    return combinedReducer({connection, entitlement}, action);
+  }
+  return combinedReducer(state, action);
+}
+
 export function createStore(services) {
   const extraArgument = {...services, writeQueue: pLimit(1)};
   return configureStore({
-    reducer,
+    reducer: rootReducer,
     devTools: false,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

@@ -1,7 +1,8 @@
-import {useState} from 'react';
-import {useDispatch} from 'react-redux';
+import {useEffect, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {useAction} from '../../hooks/useAction';
+import {selectConnection} from '../../store/connectionSlice';
 import {buyPremium, restorePremium} from '../../store/entitlementThunks';
 import {getFailureStatus, getResultStatus} from './purchaseStatus';
 
@@ -13,6 +14,11 @@ export function usePurchase() {
   const dispatch = useDispatch();
   const [lastRequest, setLastRequest] = useState(null);
   const [status, setStatus] = useState(null);
+  const connectionType = useSelector(selectConnection).type;
+
+  useEffect(() => {
+    setStatus(lastStatus => (lastStatus === 'offline' ? null : lastStatus));
+  }, [connectionType]);
 
   const {run, isRunning} = useAction(async (requestName, thunk) => {
     setLastRequest(requestName);
