@@ -1,0 +1,76 @@
+import {DNS_TIMING_DOMAINS} from '../../config';
+import {createUncachedName, timeLookups} from '../dns/lookupTiming';
+import {lookUpAddresses} from '../dns/systemResolver';
+import {PROBE_TIMEOUT_MS, runProbeSeries} from './probeSeries';
+import {probeEndpoint, probeTarget, raceProbes} from './reachability';
+
+const ROUTER_PORTS = [80, 443, 53];
+
+// Stays below the SYN flood limits of router firewalls.
+const PROBE_INTERVAL_MS = 100;
+
+/**
+ * Resolves an endpoint of `gateway` that answers, or `null`. An open port is
+ * preferred, because a firewall may rate-limit its refusals.
+ */
+export async function findRouterEndpoint(net, {gateway, signal}) {
+  const endpoint = await raceProbes(signal, childSignal =>
+    ROUTER_PORTS.map(port =>
+      probeEndpoint(net, {
+        address: gateway,
+        port,
+        timeoutMs: PROBE_TIMEOUT_MS,
+        signal: childSignal,
+      }),
+    ),
+  );
+  return endpoint.rttMs === null ? null : endpoint;
+}
+
+/**
+ * Resolves an open endpoint of the public target, or `null`. A refusal does not
+ * count: it comes from a firewall on the way. IPv6 serves networks without IPv4.
+ */
+export async function findInternetEndpoint(net, {signal}) {
+  for (const family of [4, 6]) {
+    const endpoint = await probeTarget(net, {family, signal});
+    if (endpoint.status === 'open') {
+      return endpoint;
+    }
+  }
+  return null;
+}
+
+/** Resolves the raw samples of `probeCount` probes to `endpoint`. */
+export function sampleEndpoint(net, {endpoint, probeCount, signal}) {
+  return runProbeSeries(net, {
+    address: endpoint.address,
+    port: endpoint.port,
+    requiresOpenPort: endpoint.status === 'open',
+    probeCount,
+    intervalMs: PROBE_INTERVAL_MS,
+    signal,
+  });
+}
+
+/**
+ * Times uncached lookups through the system resolver. Resolves `{medianMs,
+ * hasLostLookup}`, where `medianMs` is `null` when the resolver does not work.
+ */
+export async function timeSystemResolver(net, {signal}) {
+  const lookUp = host => lookUpAddresses(net, {host, signal});
+  // An uncached name has no address, so only real names tell an answer from a failure.
+  const addressLists = await Promise.all(DNS_TIMING_DOMAINS.map(lookUp));
+  const resolvedCount = addressLists.filter(list => list?.length > 0).length;
+  if (resolvedCount < DNS_TIMING_DOMAINS.length / 2) {
+    return {medianMs: null, hasLostLookup: true};
+  }
+  const {medianMs, answeredCount, sentCount} = await timeLookups(
+    {names: DNS_TIMING_DOMAINS.map(createUncachedName), signal},
+    async name => (await lookUp(name)) !== null,
+  );
+  return {
+    medianMs,
+    hasLostLookup: addressLists.includes(null) || answeredCount < sentCount,
+  };
+}

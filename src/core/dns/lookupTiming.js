@@ -1,0 +1,46 @@
+import {sleepFor} from '../cancellation';
+
+// Keeps a series below the 20 queries a second that AdGuard Home allows by default.
+const LOOKUP_INTERVAL_MS = 100;
+
+function getMedian(values) {
+  if (values.length === 0) {
+    return null;
+  }
+  const sortedValues = [...values].sort((first, second) => first - second);
+  const middleIndex = (values.length - 1) / 2;
+  return (
+    (sortedValues[Math.floor(middleIndex)] +
+      sortedValues[Math.ceil(middleIndex)]) /
+    2
+  );
+}
+
+/** Returns a name under `domain` that no cache holds, so a resolver has to ask upstream. */
+export function createUncachedName(domain) {
+  return `x${Math.random().toString(36).slice(2, 12)}.${domain}`;
+}
+
+/**
+ * Times `lookUp(name)`, which resolves whether it was answered, for each of `names`
+ * on a fixed schedule. Resolves `{medianMs, answeredCount, sentCount}`. The median
+ * covers answered lookups only, and is `null` without any.
+ */
+export async function timeLookups({names, signal}, lookUp) {
+  const results = await Promise.all(
+    names.map(async (name, index) => {
+      await sleepFor(index * LOOKUP_INTERVAL_MS, signal);
+      const startedAt = performance.now();
+      const isAnswered = await lookUp(name);
+      return {isAnswered, durationMs: performance.now() - startedAt};
+    }),
+  );
+  const durationsMs = results
+    .filter(({isAnswered}) => isAnswered)
+    .map(({durationMs}) => durationMs);
+  return {
+    medianMs: getMedian(durationsMs),
+    answeredCount: durationsMs.length,
+    sentCount: names.length,
+  };
+}
