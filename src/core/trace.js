@@ -2,11 +2,12 @@ import ipaddr from 'ipaddr.js';
 
 import {TRACE_URL} from '../config';
 import {CodedError} from './errors';
-import {assertHttpSuccess, HTTP_TIMEOUT_MS} from './http';
+import {assertBodyNotEmpty, assertHttpSuccess, HTTP_TIMEOUT_MS} from './http';
 
 const MAX_TRACE_BYTES = 64 * 1024;
+const UNKNOWN_COUNTRY_CODE = 'XX';
 
-/** Resolves `{address}`, the public address that Cloudflare sees. */
+/** Resolves the `{address, countryCode}` that Cloudflare sees this phone at. */
 export async function requestTrace(net, signal) {
   const response = await net.requestHttp({
     url: TRACE_URL,
@@ -15,9 +16,13 @@ export async function requestTrace(net, signal) {
     signal,
   });
   assertHttpSuccess(response);
-  const ip = /^ip=(.+)$/m.exec(response.body)?.[1] ?? '';
+  assertBodyNotEmpty(response.body);
+  const {ip = '', loc = ''} = Object.fromEntries(
+    response.body.split('\n').map(line => line.trim().split('=')),
+  );
   if (!ipaddr.isValid(ip)) {
     throw new CodedError('invalidResponse', 'The trace has no valid ip field');
   }
-  return {address: ipaddr.parse(ip)};
+  const hasCountry = /^[A-Z]{2}$/.test(loc) && loc !== UNKNOWN_COUNTRY_CODE;
+  return {address: ipaddr.parse(ip), countryCode: hasCountry ? loc : null};
 }
