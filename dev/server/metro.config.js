@@ -21,7 +21,9 @@ module.exports = mergeConfig(phoneConfig, {
   },
   resolver: {
     platforms: ['web'],
-    resolverMainFields: ['browser', 'module', 'main'],
+    // As on the phone, `module` is not read: the Babel preset cannot transform
+    // the `export * as` syntax in the X.509 library's ES module build.
+    resolverMainFields: ['browser', 'main'],
     unstable_conditionNames: ['browser'],
     resolveRequest,
   },
