@@ -28,6 +28,9 @@ const MDNS_GROUP = '224.0.0.251';
 const DISCOVERY_TIMEOUT_MS = 6400;
 const MAX_DESCRIPTIONS_PER_HOST = 8;
 
+// The sweep is waiting for these names, and a query to the gateway costs no ARP broadcast.
+const REVERSE_DNS_BATCH_SIZE = 32;
+
 async function queryReverseDns({
   net,
   gateway,
@@ -66,16 +69,21 @@ async function queryReverseDns({
         }
       }
     },
+    batchSize: REVERSE_DNS_BATCH_SIZE,
     signal,
   });
 }
 
-function queryNetbios({net, addresses, table, signal}) {
+function queryNetbios({net, addresses, broadcastAddress, table, signal}) {
   const silentAddresses = new Set(addresses);
   const data = buildNodeStatusQuery();
   return runUdpQueries(net, {
     listQueries: () =>
-      [...silentAddresses].map(host => ({host, port: NETBIOS_PORT, data})),
+      [broadcastAddress, ...silentAddresses].map(host => ({
+        host,
+        port: NETBIOS_PORT,
+        data,
+      })),
     parseReply: parseNodeStatusReply,
     onReply(ip, {name, mac}) {
       silentAddresses.delete(ip);

@@ -24,7 +24,9 @@ export function buildServiceQuery(serviceType) {
 
 function decodePacket(data) {
   try {
-    return dnsPacket.decode(data);
+    const packet = dnsPacket.decode(data);
+    // For some truncated records, dns-packet reports an excess or NaN length instead of throwing.
+    return dnsPacket.decode.bytes <= data.length ? packet : null;
   } catch {
     return null;
   }
@@ -78,8 +80,7 @@ function listServices(records) {
  */
 export function parseDnsReply(data) {
   const packet = decodePacket(data);
-  // dns-packet reads past the end of a packet that is cut off inside its last record.
-  if (packet?.type !== 'response' || dnsPacket.decode.bytes > data.length) {
+  if (packet?.type !== 'response') {
     return null;
   }
   const records = [...packet.answers, ...packet.additionals];

@@ -31,7 +31,7 @@ export function parseUpnpId(text) {
 }
 
 function getHeader(responseText, headerName) {
-  // A header without its line ending was cut off.
+  // A header without its line ending was truncated.
   const pattern = new RegExp(`^${headerName}:(.*)\\r?\\n`, 'im');
   return pattern.exec(responseText)?.[1].trim();
 }

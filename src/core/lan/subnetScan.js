@@ -7,7 +7,7 @@ import {createDeviceTable} from './deviceTable';
 import {runDiscovery} from './discovery';
 import {SERVER_PORTS, SWEEP_PORT} from './presenceProbe';
 import {sortByLikelihood} from './probeOrder';
-import {getScanRange} from './subnet';
+import {getBroadcastAddress, getScanRange} from './subnet';
 import {createTcpSweep} from './tcpSweep';
 
 /** Sweeps `scannedAddresses` on `ports` while the discovery protocols run beside it. */
@@ -17,6 +17,7 @@ async function scanAddresses(
     scannedAddresses,
     ports,
     ip,
+    subnetMask,
     gateway,
     knownIps = [],
     onDevice,
@@ -30,6 +31,7 @@ async function scanAddresses(
     remoteAddresses.includes(address),
   );
   const addresses = sortByLikelihood(remoteAddresses, {ip, knownAddresses});
+  const broadcastAddress = getBroadcastAddress({ip, subnetMask});
   const totalCount = scannedAddresses.length;
   let checkedCount = totalCount - addresses.length;
 
@@ -60,7 +62,15 @@ async function scanAddresses(
   await waitForPromise(
     Promise.all([
       sweep.checkAddresses(knownAddresses),
-      runDiscovery({net, gateway, addresses, table, sweep, signal}),
+      runDiscovery({
+        net,
+        gateway,
+        broadcastAddress,
+        addresses,
+        table,
+        sweep,
+        signal,
+      }),
     ]),
     {signal},
   );

@@ -8,8 +8,9 @@ const MAX_CONNECTIONS = 32;
 
 // A probe of an empty address holds its connection for the whole timeout, so some
 // connections start out reserved for the addresses that discovery is about to suggest.
-const RESERVED_CONNECTIONS = 16;
-const RESERVATION_MS = 250;
+// Releasing them one by one also spreads their timeouts, which smooths the progress.
+const RESERVED_CONNECTIONS = 15;
+const RELEASE_INTERVAL_MS = 35;
 
 // How long a known address may stay silent before it is also tried on SERVER_PORTS.
 const KNOWN_ADDRESS_DELAY_MS = 50;
@@ -30,8 +31,10 @@ export function createTcpSweep(
   {addresses, ports, table, onAddressChecked, signal},
 ) {
   const connectionLimit = pLimit(MAX_CONNECTIONS);
-  // Bulk probes queue here first, so any other connection overtakes them.
+  // Probes wait in these two queues first. A suggested address thus overtakes the
+  // bulk of the sweep, and a request passed to limitConnection overtakes both.
   const bulkLimit = pLimit(MAX_CONNECTIONS);
+  const suggestionLimit = pLimit(MAX_CONNECTIONS);
   const addressChecks = new Map();
   const extraPorts = SERVER_PORTS.filter(port => !ports.includes(port));
   const rank = SOURCE_RANKS.tcpProbe;
@@ -76,6 +79,12 @@ export function createTcpSweep(
     return addressChecks.get(ip);
   }
 
+  function prioritizeAddress(ip) {
+    if (addresses.includes(ip)) {
+      suggestionLimit(checkAddress, ip);
+    }
+  }
+
   function listExtraProbes(suggestedAddresses) {
     return extraPorts.flatMap(port =>
       suggestedAddresses.map(ip => ({ip, port})),
@@ -84,17 +93,19 @@ export function createTcpSweep(
 
   async function reserveConnections(reservedCount) {
     bulkLimit.concurrency = Math.max(1, MAX_CONNECTIONS - reservedCount);
-    await sleepFor(RESERVATION_MS, signal);
-    bulkLimit.concurrency = MAX_CONNECTIONS;
+    while (bulkLimit.concurrency < MAX_CONNECTIONS) {
+      await sleepFor(RELEASE_INTERVAL_MS, signal);
+      bulkLimit.concurrency += 1;
+    }
   }
 
   async function checkKnownAddresses(knownAddresses) {
-    knownAddresses.forEach(checkAddress);
+    knownAddresses.forEach(prioritizeAddress);
     await sleepFor(KNOWN_ADDRESS_DELAY_MS, signal);
     const silentAddresses = knownAddresses
       .filter(isSilent)
       .slice(0, MAX_RETRIED_KNOWN_ADDRESSES);
-    await Promise.all(listExtraProbes(silentAddresses).map(probePort));
+    await suggestionLimit.map(listExtraProbes(silentAddresses), probePort);
   }
 
   async function retryNamedAddresses(knownAddresses) {
@@ -109,11 +120,7 @@ export function createTcpSweep(
 
   return {
     limitConnection,
-    prioritizeAddress(ip) {
-      if (addresses.includes(ip)) {
-        checkAddress(ip);
-      }
-    },
+    prioritizeAddress,
     checkAddresses: knownAddresses =>
       Promise.all([
         reserveConnections(RESERVED_CONNECTIONS + knownAddresses.length),

@@ -47,7 +47,7 @@ function describeProduct(device) {
   const model = cleanAnnouncedText(device.modelName);
   if (SOFTWARE_MODELS.test(model ?? '')) {
     // Their default name is "host: account" or "host: account:".
-    return {name: name?.replace(/^([\w-]+): (\w+|.*:)$/, '$1')};
+    return {name: name?.replace(/^([\w-]+): (root|minidlna|.*:)$/, '$1')};
   }
   return {name, model, vendor: cleanAnnouncedText(device.manufacturer)};
 }

@@ -2,6 +2,7 @@
 const BRANDS = [
   [/^asus/i, 'ASUS'],
   [/^avm\b/i, 'AVM'],
+  [/^china mobile/i, 'China Mobile'],
   [/^cisco-linksys/i, 'Linksys'],
   [/^cisco\b/i, 'Cisco'],
   [/^d-link/i, 'D-Link'],
@@ -28,7 +29,7 @@ const BRANDS = [
 const LEADING_LOCATION =
   /^(the|beijing|chengdu|chongqing|dongguan|fujian|guangdong|guangzhou|hangzhou|hui ?zhou|hunan|jiangsu|nanjing|ningbo|qingdao|shandong|shanghai|shen ?zhen|sichuan|suzhou|tianjin|weifang|wuhan|wuxi|xiamen|zhejiang|zhuhai) /i;
 const LEGAL_FORM =
-  /^(ab|ag|a\/s|aps|as|bv|co|coltd|company|corp|corporate|corporation|gmbh|inc|incorporated|kg|kk|limited|llc|ltd|ltda|nv|oy|plc|private|pte|pty|pvt|sa|sarl|sas|sdn|sl|spa|srl|sro)$/i;
+  /^(ab|ag|a\/s|aps|as|bv|co|coltd|company|corp|corporate|corporation|gmbh(&co)?|inc|incorporated|kg|kk|limited|llc|ltd|ltda|nv|oy|plc|private|pte|pty|pvt|sa|sarl|sas|sdn|sl|spa|srl|sro)$/i;
 const TRADE_DESCRIPTION =
   /^(automation|broadband|(tele)?communications?|computers?|devices?|digital|electric(al)?|electronics?|elektronik|engineering|enterprises?|equipment|group|holdings?|industr(y|ial|ies)|information|intelligent|international|manufacturing|mobile|mobility|networks?|products|semiconductors?|software|solutions?|systems?|tech|technolog(y|ies))$/i;
 
