@@ -64,7 +64,7 @@ export function createTcpSweep(
       if (status) {
         table.addObservation({ip, rank});
       }
-      // A device that refuses has no firewall, so the second probe returns quickly too.
+      // A device that refuses one port rarely drops another, so this probe is quick too.
       if (status === 'refused' && port === SWEEP_PORT && !signal.aborted) {
         await identifyAppleDevice(ip);
       }
