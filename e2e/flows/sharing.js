@@ -86,7 +86,7 @@ testFlow(
   'the printed guest card decodes',
   {samples: ['oneNetwork']},
   async app => {
-    const html = new Promise(resolve =>
+    const printedHtml = new Promise(resolve =>
       app.page.exposeFunction('receivePrintJob', job => resolve(job.html)),
     );
     await app.press('Show code');
@@ -94,7 +94,9 @@ testFlow(
       window.preview.services.printer.printHtml = window.receivePrintJob;
     });
     await app.press('Print a guest card');
-    await app.page.setContent(await html);
+    const html = await printedHtml;
+    await app.page.goto('about:blank');
+    await app.page.setContent(html);
 
     assert.equal(await decodeScreenshot(app.page), SAMPLE_PAYLOAD);
   },
