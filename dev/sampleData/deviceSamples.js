@@ -30,7 +30,7 @@ const HOME_DEVICES = [
   }),
   createDevice(23, 'Study Printer', 'printer', {vendor: 'Brother'}),
   createDevice(24, null, 'phone', {role: 'phone'}),
-  createDevice(31, 'iPhone', 'phone'),
+  createDevice(31, 'iPhone', 'phone', {vendor: 'Apple'}),
   createDevice(42, 'Family MacBook', 'computer', {vendor: 'Apple'}),
   createDevice(57, 'Lounge Speaker', 'speaker', {vendor: 'Sonos'}),
   createDevice(64, 'Living Room TV', 'tv', {vendor: 'Samsung'}),

@@ -85,7 +85,7 @@ module.exports = [
       await pressAfter(openNas, 'devices:ports.start')(app);
       await app.page
         .getByText(app.t('devices:ports.openCount', {count: 6}))
-        .evaluate(element => element.scrollIntoView());
+        .evaluate(element => element.scrollIntoView({block: 'center'}));
     },
   },
   {

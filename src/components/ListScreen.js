@@ -18,6 +18,7 @@ export function ListScreen({
   listHeader,
   listFooter,
   emptyState,
+  listRef,
   ...frameProps
 }) {
   const {colors} = useTheme();
@@ -42,6 +43,7 @@ export function ListScreen({
   return (
     <ScreenFrame {...frameProps}>
       <SectionList
+        ref={listRef}
         {...scrollProps}
         sections={sections.filter(section => section.data.length > 0)}
         keyExtractor={getRowKey}

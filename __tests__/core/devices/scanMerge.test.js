@@ -1,3 +1,5 @@
+import {shallowEqual} from 'react-redux';
+
 import {mergeScan} from '../../../src/core/devices/scanMerge';
 import {
   createFoundDevice,
@@ -58,4 +60,11 @@ test('merging a scan twice changes nothing', () => {
   const network = mergeScan([mergeScans([NAS])], scan);
 
   expect(mergeScan([network], scan)).toEqual(network);
+});
+
+test('an unchanged device is shallowly equal as a scan grows, so its row does not render again', () => {
+  const [earlier] = mergeScans([NAS]).devices;
+  const [later] = mergeScans([NAS, TV]).devices;
+
+  expect(shallowEqual(earlier, later)).toBe(true);
 });

@@ -1,8 +1,6 @@
-import {normalizeSearchText} from '../textInput';
-
 // Each protocol spells a name its own way: "Attic NAS", "ATTIC-NAS", "attic_nas".
 function getNameKey({name}) {
-  return name && normalizeSearchText(name).replace(/[\s_'’]/g, '');
+  return name?.toLowerCase().replace(/[\s_'’-]/g, '');
 }
 
 // In order of strength. The router and the phone are recognised by their role.

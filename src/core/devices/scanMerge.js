@@ -1,6 +1,9 @@
 import {matchDevices} from './deviceIdentity';
 import {findScannedNetwork, getRouterId} from './networkIdentity';
 
+// One instance, so that an unchanged device is shallowly equal between merges.
+const NO_PORT_RESULTS = [];
+
 // Ids derive from the scan, so merging a running scan again yields the same ids.
 function createNetwork({id, subnet, gateway}) {
   return {id, subnet, gateway, routerId: null, baselineAt: null, devices: []};
@@ -16,7 +19,7 @@ function createDevice({ip}, {startedAt}) {
     type: null,
     alias: null,
     typedMac: null,
-    portResults: [],
+    portResults: NO_PORT_RESULTS,
     firstSeen: startedAt,
   };
 }

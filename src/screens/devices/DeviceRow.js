@@ -5,6 +5,7 @@ import {shallowEqual} from 'react-redux';
 
 import {Badge} from '../../components/Badge';
 import {ListRow} from '../../components/ListRow';
+import {isPresent} from '../../core/devices/knownDevices';
 import {ROUTES} from '../../navigation/routeNames';
 import {getDeviceIcon, getDeviceSubtitle, getDeviceTitle} from './deviceLabels';
 
@@ -15,6 +16,14 @@ export const DeviceRow = memo(
   ({device}) => {
     const {t} = useTranslation();
     const navigation = useNavigation();
+
+    function openDetail() {
+      navigation.navigate(ROUTES.deviceDetail, {
+        deviceId: device.id,
+        ip: isPresent(device) ? device.ip : null,
+      });
+    }
+
     return (
       <ListRow
         icon={getDeviceIcon(device)}
@@ -26,15 +35,7 @@ export const DeviceRow = memo(
             <Badge tone="warning" label={t('devices:presence.new')} />
           )
         }
-        onPress={
-          device.isForgotten
-            ? undefined
-            : () =>
-                navigation.navigate(ROUTES.deviceDetail, {
-                  deviceId: device.id,
-                  ip: device.ip,
-                })
-        }
+        onPress={device.isForgotten ? undefined : openDetail}
       />
     );
   },

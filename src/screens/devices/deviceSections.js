@@ -1,10 +1,9 @@
-/** Groups `devices` by presence. `isComplete` is false while a scan runs and after Stop. */
-export function buildPresenceSections(t, devices, {isComplete}) {
+export function buildPresenceSections(t, devices, {newTitle, absentTitle}) {
   const filterByPresence = presence =>
     devices.filter(device => device.presence === presence);
   const newDevices = filterByPresence('new');
   return [
-    {key: 'new', title: t('devices:sections.new'), data: newDevices},
+    {key: 'new', title: newTitle, data: newDevices},
     {
       key: 'present',
       title:
@@ -13,12 +12,6 @@ export function buildPresenceSections(t, devices, {isComplete}) {
           : t('devices:sections.found'),
       data: filterByPresence('present'),
     },
-    {
-      key: 'absent',
-      title: isComplete
-        ? t('devices:presence.absent')
-        : t('devices:sections.notFoundYet'),
-      data: filterByPresence('absent'),
-    },
+    {key: 'absent', title: absentTitle, data: filterByPresence('absent')},
   ];
 }

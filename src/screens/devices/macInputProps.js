@@ -3,7 +3,7 @@ export function getMacInputProps(t) {
   return {
     label: t('devices:mac.label'),
     hint: t('devices:mac.hint'),
-    placeholder: 'A4:B1:C2:D3:E4:F5',
+    placeholder: 'XX:XX:XX:XX:XX:XX',
     autoCapitalize: 'characters',
     keyboardType: 'ascii-capable',
   };

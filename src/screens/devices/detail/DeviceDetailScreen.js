@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useSelector} from 'react-redux';
 
@@ -32,6 +33,7 @@ function getUnreachableReason({network, device}, isCurrentNetwork) {
 
 export function DeviceDetailScreen({navigation, route}) {
   const {t} = useTranslation();
+  const isFocused = useIsFocused();
   const currentNetworkId = useSelector(
     state => selectCurrentNetwork(state)?.id,
   );
@@ -43,13 +45,16 @@ export function DeviceDetailScreen({navigation, route}) {
 
   const title = t('devices:detail.title');
   if (!device) {
+    // Without focus, the user has just forgotten the device and the screen is closing.
     return (
       <Screen title={title}>
-        <EmptyState
-          icon="device-unknown"
-          title={t('devices:detail.missingTitle')}
-          message={t('devices:detail.missingMessage')}
-        />
+        {isFocused && (
+          <EmptyState
+            icon="device-unknown"
+            title={t('devices:detail.missingTitle')}
+            message={t('devices:detail.missingMessage')}
+          />
+        )}
       </Screen>
     );
   }

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
+import {Columns} from '../../../components/Columns';
 import {DetailRow} from '../../../components/DetailRow';
 import {RowGroup} from '../../../components/RowGroup';
-import {getVendor} from '../../../core/devices/knownDevices';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {getDeviceTitle, joinDetails} from '../deviceLabels';
+import {getDeviceTitle} from '../deviceLabels';
 import {MacRow} from './MacRow';
 
 export function DeviceFacts({device}) {
@@ -20,21 +20,17 @@ export function DeviceFacts({device}) {
       )}
       <DetailRow isCopyable label={t('status:ipAddress')} value={device.ip} />
       <MacRow device={device} />
-      <DetailRow
-        label={t('devices:detail.vendor')}
-        value={
-          joinDetails([getVendor(device), device.model]) ||
-          t('devices:detail.unknownVendor')
-        }
-      />
-      <DetailRow
-        label={t('devices:detail.firstSeen')}
-        value={formatDateTime(device.firstSeen)}
-      />
-      <DetailRow
-        label={t('devices:detail.lastSeen')}
-        value={formatDateTime(device.lastSeen)}
-      />
+      <Columns>
+        {' '}
+        <DetailRow
+          label={t('devices:detail.firstSeen')}
+          value={formatDateTime(device.firstSeen)}
+        />
+        <DetailRow
+          label={t('devices:detail.lastSeen')}
+          value={formatDateTime(device.lastSeen)}
+        />
+      </Columns>
     </RowGroup>
   );
 }

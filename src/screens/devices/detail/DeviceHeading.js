@@ -4,9 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {IconTile} from '../../../components/IconTile';
+import {getVendor} from '../../../core/devices/knownDevices';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {SPACING} from '../../../theme/tokens';
-import {getDeviceIcon, getDeviceTitle} from '../deviceLabels';
+import {getDeviceIcon, getDeviceTitle, joinDetails} from '../deviceLabels';
 
 const PRESENCE_BADGES = {
   new: {tone: 'warning', icon: 'new-releases'},
@@ -21,9 +22,15 @@ export function DeviceHeading({device}) {
     <View style={styles.heading}>
       {!isSingleColumn && <IconTile icon={getDeviceIcon(device)} size={64} />}
       <View style={styles.text}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          {getDeviceTitle(t, device)}
-        </AppText>
+        <View style={styles.names}>
+          <AppText role="heading" variant="title">
+            {getDeviceTitle(t, device)}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {joinDetails([getVendor(device), device.model]) ||
+              t('devices:detail.unknownVendor')}
+          </AppText>
+        </View>
         <Badge
           label={t(`devices:presence.${device.presence}`)}
           {...PRESENCE_BADGES[device.presence]}
@@ -41,5 +48,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
   },
   text: {flex: 1, alignItems: 'flex-start', gap: SPACING.sm},
-  title: {alignSelf: 'stretch'},
+  names: {alignSelf: 'stretch'},
 });

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {Button} from '../../../components/Button';
@@ -7,6 +8,7 @@ import {Dialog} from '../../../components/Dialog';
 import {TextField} from '../../../components/TextField';
 import {useAction} from '../../../hooks/useAction';
 import {updateDevice} from '../../../store/deviceThunks';
+import {SPACING} from '../../../theme/tokens';
 
 /**
  * Edits `device[fieldName]`. `validate(text)` returns `{value}` or `{errorCode}`,
@@ -67,6 +69,7 @@ export function EditFieldDialog({
         label={t('common:actions.save')}
         isBusy={saveAction.isRunning}
         onPress={saveAction.run}
+        style={styles.saveButton}
       />
       <Button
         variant="text"
@@ -76,3 +79,7 @@ export function EditFieldDialog({
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  saveButton: {marginTop: SPACING.md},
+});

@@ -79,7 +79,9 @@ export function ScanDetailScreen({navigation, route}) {
           />
         </RowGroup>
       }
-      sections={buildPresenceSections(t, scan.devices, {isComplete: true})}
+      sections={buildPresenceSections(t, scan.devices, {
+        newTitle: t('devices:pastScan.newDevices'),
+      })}
     />
   );
 }
