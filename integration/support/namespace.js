@@ -81,7 +81,11 @@ function openNamespace(name) {
   }
 
   async function listenTcp(server, {address, port}) {
-    server.on('connection', socket => cleanups.push(() => socket.destroy()));
+    server.on('connection', socket => {
+      // A client that resets its connection must not end the test process.
+      socket.on('error', () => {});
+      cleanups.push(() => socket.destroy());
+    });
     server.listen(await bindSocket({protocol: 'tcp', address, port}));
     cleanups.push(() => server.close());
     return server;

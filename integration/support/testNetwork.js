@@ -134,6 +134,8 @@ async function createTestNetwork({routerMac} = {}) {
   }
 
   async function close() {
+    // The next network must not inherit keep-alive connections.
+    https.globalAgent.destroy();
     await phone.runShell('ip link delete wlan0; nft flush ruleset');
     await Promise.all(namespaces.map(namespace => namespace.close()));
   }

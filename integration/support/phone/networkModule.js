@@ -5,11 +5,8 @@ const tls = require('node:tls');
 
 const FAILURE_CODES = {
   ABORT_ERR: 'timeout',
-  EAI_AGAIN: 'dnsFailure',
-  ECONNREFUSED: 'refused',
-  EHOSTUNREACH: 'unreachable',
-  ENETUNREACH: 'unreachable',
-  ENOTFOUND: 'dnsFailure',
+  connect: 'socketError',
+  getaddrinfo: 'dnsFailure',
 };
 
 function listChain(certificate) {
@@ -48,7 +45,7 @@ const networkModule = {
       };
     } catch (error) {
       throw Object.assign(new Error(error.message), {
-        code: FAILURE_CODES[error.code] ?? 'tlsFailure',
+        code: FAILURE_CODES[error.syscall ?? error.code] ?? 'tlsFailure',
       });
     } finally {
       socket.destroy();

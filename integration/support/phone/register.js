@@ -3,10 +3,10 @@
 const path = require('node:path');
 
 const {deviceEvents} = require('./deviceEvents');
+const {blobModule, httpModule} = require('./httpModule');
 const {networkModule} = require('./networkModule');
 const {tcpModule} = require('./tcpModule');
 const {udpModule} = require('./udpModule');
-const {XMLHttpRequest} = require('./XMLHttpRequest');
 const {zeroconfModule} = require('./zeroconfModule');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '../../..');
@@ -16,6 +16,7 @@ require('@babel/register')({
   only: [
     'src',
     'dev',
+    'node_modules/react-native',
     'node_modules/react-native-tcp-socket/src',
     'node_modules/react-native-udp/src',
   ],
@@ -23,21 +24,33 @@ require('@babel/register')({
   cache: false,
 });
 
-require.cache[require.resolve('react-native')] = {
-  loaded: true,
-  exports: {
-    DeviceEventEmitter: deviceEvents,
-    NativeEventEmitter: class {
-      addListener = deviceEvents.addListener;
-    },
-    NativeModules: {
-      PorchlightNetwork: networkModule,
-      RNZeroconf: zeroconfModule,
-      TcpSockets: tcpModule,
-      UdpSockets: udpModule,
-    },
-    Platform: {OS: 'android'},
-  },
-};
+function replaceModule(moduleName, moduleExports) {
+  require.cache[require.resolve(moduleName)] = {
+    loaded: true,
+    exports: {__esModule: true, ...moduleExports},
+  };
+}
 
-Object.assign(globalThis, {__DEV__: false, XMLHttpRequest});
+globalThis.nativeModuleProxy = {
+  BlobModule: blobModule,
+  PorchlightNetwork: networkModule,
+  RNZeroconf: zeroconfModule,
+  TcpSockets: tcpModule,
+  UdpSockets: udpModule,
+};
+replaceModule('react-native', {
+  DeviceEventEmitter: deviceEvents,
+  NativeEventEmitter: class {
+    addListener = deviceEvents.addListener;
+  },
+  NativeModules: globalThis.nativeModuleProxy,
+  Platform: {OS: 'android'},
+});
+replaceModule('react-native/Libraries/Network/RCTNetworking', {
+  default: httpModule,
+});
+
+globalThis.__DEV__ = false;
+globalThis.XMLHttpRequest =
+  // eslint-disable-next-line @react-native/no-deep-imports -- It has no top-level export.
+  require('react-native/Libraries/Network/XMLHttpRequest').default;

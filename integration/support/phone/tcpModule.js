@@ -4,7 +4,7 @@ const {deviceEvents} = require('./deviceEvents');
 
 const sockets = new Map();
 
-/** The patched native half of react-native-tcp-socket. */
+/** The patched Android half of react-native-tcp-socket. */
 const tcpModule = {
   connect(id, host, port) {
     const emitEvent = (eventName, event) =>
@@ -21,7 +21,10 @@ const tcpModule = {
     );
     socket.on('error', error =>
       emitEvent('error', {
-        error: error.message,
+        error:
+          error.syscall === 'getaddrinfo'
+            ? `Unable to resolve host "${host}"`
+            : error.message,
         connectDuration: performance.now() - startTime,
       }),
     );

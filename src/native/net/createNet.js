@@ -1,14 +1,19 @@
 import {downloadBytes, requestHttp} from './http';
 import {browseMdns} from './mdns';
 import {getCertificateChain, resolveHost} from './networkModule';
-import {createTcpTransport} from './tcp';
+import {probeTcp, requestTcp} from './tcp';
 import {openUdpSocket} from './udp';
 
 /** The phone's `net` service; docs/architecture.md has the contract. */
 export function createNet({connection}) {
+  // Kept current by subscription: a sweep cannot afford native calls before each probe.
+  let wifi = null;
+  connection.subscribe(state => (wifi = state.wifi));
+
   return {
-    ...createTcpTransport(connection),
-    openUdpSocket,
+    probeTcp: request => probeTcp(request, wifi),
+    requestTcp: request => requestTcp(request, wifi),
+    openUdpSocket: request => openUdpSocket(request, wifi),
     requestHttp,
     downloadBytes,
     resolveHost,

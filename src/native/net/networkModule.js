@@ -2,11 +2,18 @@ import {NativeModules} from 'react-native';
 
 import {runCancellable} from '../../core/cancellation';
 import {CodedError} from '../../core/errors';
+import {createSocketError} from './errors';
 
-function callNetworkModule(request, call) {
+function callNetworkModule(request, callMethod) {
   return runCancellable(request, (resolve, reject) => {
-    call(NativeModules.PorchlightNetwork).then(resolve, error =>
-      reject(new CodedError(error.code, error.message)),
+    callMethod(NativeModules.PorchlightNetwork).then(
+      resolve,
+      ({code, message}) =>
+        reject(
+          code === 'socketError'
+            ? createSocketError(message)
+            : new CodedError(code, message),
+        ),
     );
   });
 }
