@@ -31,7 +31,6 @@ async function startPreview({samples = [], outcomes, settings} = {}) {
     new CustomEvent('previewstart', {detail: window.preview}),
   );
 
-  performance.mark('appStart');
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),
