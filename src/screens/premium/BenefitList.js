@@ -15,7 +15,9 @@ export function BenefitList({highlightedId, isOwned = false}) {
   const highlightStyle = {backgroundColor: colors.accentContainer};
 
   return (
-    <Surface isPadded={false} style={styles.list}>
+    <Surface
+      isPadded={false}
+      style={[styles.list, isSingleColumn && styles.spacedList]}>
       {BENEFITS.map(({id, icon, ...limits}) => (
         <View
           key={id}
@@ -39,6 +41,7 @@ export function BenefitList({highlightedId, isOwned = false}) {
 
 const styles = StyleSheet.create({
   list: {padding: SPACING.xs},
+  spacedList: {gap: SPACING.md},
   row: {
     minHeight: 56,
     flexDirection: 'row',
