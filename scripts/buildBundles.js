@@ -1,7 +1,8 @@
 // Builds each platform's release bundle as Gradle and Xcode do, and checks its size and contents.
-const {execFileSync} = require('node:child_process');
+const {execFile} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const {promisify} = require('node:util');
 
 const {findBundleErrors} = require('./findBundleErrors');
 
@@ -14,21 +15,21 @@ const HERMESC_PATHS = {
   win32: 'hermes-compiler/hermesc/win64-bin/hermesc.exe',
 };
 
-function runCommand(executablePath, commandArguments) {
-  execFileSync(executablePath, commandArguments, {
+async function runCommand(executablePath, commandArguments) {
+  const {stderr} = await promisify(execFile)(executablePath, commandArguments, {
     cwd: PROJECT_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
   });
+  process.stderr.write(stderr);
 }
 
-/** Returns the bytecode's size and the project-relative path of each bundled module. */
-function buildBundle(platform) {
+/** Resolves the bytecode's size and the project-relative path of each bundled module. */
+async function buildBundle(platform) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
   const assetDirectory = path.join(OUTPUT_DIRECTORY, `${platform}-assets`);
 
-  runCommand(process.execPath, [
+  await runCommand(process.execPath, [
     require.resolve('react-native/cli.js'),
     'bundle',
     `--platform=${platform}`,
@@ -39,7 +40,7 @@ function buildBundle(platform) {
     `--sourcemap-output=${sourceMapPath}`,
     `--assets-dest=${assetDirectory}`,
   ]);
-  runCommand(require.resolve(HERMESC_PATHS[process.platform]), [
+  await runCommand(require.resolve(HERMESC_PATHS[process.platform]), [
     '-emit-binary',
     '-O',
     '-output-source-map',
@@ -57,15 +58,23 @@ function buildBundle(platform) {
   };
 }
 
-fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
-for (const platform of PLATFORMS) {
-  const bundle = buildBundle(platform);
+function reportError(platform, message) {
+  console.error(`${platform}: ${message}`);
+  process.exitCode = 1;
+}
+
+async function checkBundle(platform) {
+  const bundle = await buildBundle(platform);
   const megabytes = (bundle.byteCount / 1e6).toFixed(2);
   console.log(
     `${platform}: ${megabytes} MB of bytecode from ${bundle.modulePaths.length} modules`,
   );
   for (const message of findBundleErrors(bundle)) {
-    console.error(`${platform}: ${message}`);
-    process.exitCode = 1;
+    reportError(platform, message);
   }
+}
+
+fs.mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+for (const platform of PLATFORMS) {
+  checkBundle(platform).catch(error => reportError(platform, error.message));
 }
