@@ -27,10 +27,13 @@ export function ScanStatusCard({network, status, progress}) {
   return (
     <Surface>
       <View style={styles.heading}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="secondary" color="textSecondary">
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          style={styles.caption}>
           {status === 'running'
             ? progressText
             : t('devices:scan.scannedAt', {
@@ -63,7 +66,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  title: {flexGrow: 1},
+  caption: {flexShrink: 1},
 });

@@ -21,7 +21,6 @@ export function DeviceFacts({device}) {
       <DetailRow isCopyable label={t('status:ipAddress')} value={device.ip} />
       <MacRow device={device} />
       <Columns>
-        {' '}
         <DetailRow
           label={t('devices:detail.firstSeen')}
           value={formatDateTime(device.firstSeen)}
