@@ -50,6 +50,7 @@ module.exports = [
   createScenario('domain-no-service', 'example.es'),
   createScenario('domain-rate-limited', 'throttled.example'),
   createScenario('email-complete', 'no-mail.example'),
+  createScenario('email-long-records-full', 'hosted.example', FULL_PAGE),
   createScenario('email-bare-full', 'bare.example', FULL_PAGE),
   createScenario('email-no-domain', 'unregistered.example'),
   {

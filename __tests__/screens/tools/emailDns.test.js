@@ -15,6 +15,8 @@ test.each([
   ['weak.example', /Add this TXT record at _dmarc.weak.example/],
   ['duplicate.example', /more than one SPF record/],
   ['redirect.example', 'The record of secure.example applies here.'],
+  ['hosted.example', /p=quarantine; pct=25/],
+  ['https://www.example.org/', 'These are the records of example.org.'],
   ['no-mail.example', /accepts no mail/],
   ['unregistered.example', 'Domain not found'],
   ['broken.example', 'The DNS lookup failed'],

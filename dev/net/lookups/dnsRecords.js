@@ -9,6 +9,15 @@ const STATUS_NXDOMAIN = 3;
 const EXAMPLE_ZONES = {
   secure: {dmarc: ['v=DMARC1; p=reject']},
   weak: {spf: ['v=spf1 a mx ?all'], dmarc: []},
+  hosted: {
+    mx: [1, 5, 10].map(
+      priority => `${priority} mx${priority}.mail-provider.example.`,
+    ),
+    spf: ['v=spf1 ip4:192.0.2.0/24 include:_spf.mail-provider.example ~all'],
+    dmarc: [
+      'v=DMARC1; p=quarantine; pct=25; rua=mailto:reports@hosted.example',
+    ],
+  },
   bare: {mx: [], spf: [], dmarc: []},
   duplicate: {spf: ['v=spf1 mx -all', 'v=spf1 include:secure.example ~all']},
   redirect: {spf: ['v=spf1 redirect=secure.example']},

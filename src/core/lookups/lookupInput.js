@@ -43,6 +43,14 @@ export function validateMailDomainInput(text) {
     : validateDomainInput(hostText ?? text);
 }
 
+/** Also drops the `www.` of a typed website, whose mail records are on the parent domain. */
+export function validateMailFieldInput(text) {
+  const {domain, errorCode} = validateMailDomainInput(text);
+  return errorCode
+    ? {errorCode}
+    : {domain: domain.replace(/^www\.(?=.+\.)/, '')};
+}
+
 /** Returns an HTTPS `{url}` whatever scheme was typed, since release builds block cleartext. */
 export function validateUrlInput(text) {
   const {host, port, path, errorCode} = validateHostInput(text);

@@ -12,8 +12,8 @@ const VERDICT_STYLES = {
   expired: {tone: 'error'},
   suspended: {tone: 'error'},
   pendingDelete: {tone: 'error'},
-  notRegistered: {tone: 'neutral', icon: 'search-off'},
-  reserved: {tone: 'neutral', icon: 'lock'},
+  notRegistered: {tone: 'accent', icon: 'search-off'},
+  reserved: {tone: 'accent', icon: 'lock'},
   noService: {tone: 'warning', icon: 'help'},
   unknownTld: {tone: 'warning', icon: 'help'},
 };
@@ -45,6 +45,18 @@ function createRegistrationPeriod(
   });
 }
 
+function createStatusRow(t, statuses) {
+  const meaningText = getStatusMeanings(statuses)
+    .map(meaning => t(`lookups:domainLookup.statuses.${meaning}`))
+    .join('\n');
+  const registryText = statuses.join(', ');
+  return {
+    label: t('lookups:domainLookup.status'),
+    value: meaningText,
+    note: registryText === meaningText ? null : registryText,
+  };
+}
+
 function createRegistrationRows({t, formatDate}, result) {
   const createRequiredRow = (label, value) => ({
     label,
@@ -69,13 +81,7 @@ function createRegistrationRows({t, formatDate}, result) {
       label: t('lookups:domainLookup.updatedAt'),
       value: formatRegistryDate(formatDate, result.updatedAt),
     },
-    {
-      label: t('lookups:domainLookup.status'),
-      value: getStatusMeanings(result.statuses)
-        .map(meaning => t(`lookups:domainLookup.statuses.${meaning}`))
-        .join('\n'),
-      note: result.statuses.join(', '),
-    },
+    createStatusRow(t, result.statuses),
     {
       label: t('lookups:domainLookup.abuseEmail'),
       value: result.abuseEmail,

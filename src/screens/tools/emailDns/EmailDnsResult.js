@@ -1,9 +1,15 @@
+import {useTranslation} from 'react-i18next';
+
+import {Note} from '../../../components/Note';
 import {VerdictCard} from '../../../components/VerdictCard';
 import {CheckRow} from '../lookupParts/CheckRow';
 import {FixList} from '../lookupParts/FixList';
 import {ScoreCard} from '../lookupParts/ScoreCard';
 
-export function EmailDnsResult({report: {verdict, score, checks, fixes}}) {
+export function EmailDnsResult({
+  report: {subject, verdict, score, checks, fixes},
+}) {
+  const {t} = useTranslation();
   if (!checks) {
     return <VerdictCard {...verdict} />;
   }
@@ -14,6 +20,9 @@ export function EmailDnsResult({report: {verdict, score, checks, fixes}}) {
           <CheckRow key={check.id} check={check} />
         ))}
       </ScoreCard>
+      <Note icon="alternate-email">
+        {t('lookups:emailDns.checkedDomain', {domain: subject})}
+      </Note>
       <FixList fixes={fixes} />
     </>
   );

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {checkEmailDns} from '../../../core/lookups/emailDns';
-import {validateMailDomainInput} from '../../../core/lookups/lookupInput';
+import {validateMailFieldInput} from '../../../core/lookups/lookupInput';
 import {HostLookupFrame} from '../lookupParts/HostLookupFrame';
 import {createEmailReport} from './createEmailReport';
 import {EmailDnsResult} from './EmailDnsResult';
@@ -16,7 +16,7 @@ export function EmailDnsScreen() {
         label: t('lookups:fields.domain'),
         keyboardType: 'email-address',
       }}
-      validateInput={validateMailDomainInput}
+      validateInput={validateMailFieldInput}
       runLookup={checkEmailDns}
       createReport={createEmailReport}
       ResultView={EmailDnsResult}

@@ -2,6 +2,7 @@ import {formatHost} from '../lookupParts/report';
 import {getScoreVerdict} from '../lookupParts/scoreVerdict';
 
 const PASSING_FINDINGS = ['valid', 'nullMx'];
+const MAX_INLINE_RECORD_LENGTH = 48;
 
 // Safe to publish unchanged: p=none only observes. An SPF or MX value depends on the mail provider.
 const FIRST_DMARC_RECORD = 'v=DMARC1; p=none';
@@ -26,12 +27,20 @@ function getNote(t, {finding, sourceDomain}) {
   );
 }
 
+/** A short record fits in the row; a longer one gets a block of its own below it. */
+function getRecordFields(t, {id, records}) {
+  const text = records.join('\n');
+  return text.length > MAX_INLINE_RECORD_LENGTH
+    ? {subtitle: t(`lookups:emailDns.purposes.${id}`), value: text}
+    : {subtitle: text || t('lookups:emailDns.noRecord')};
+}
+
 function createCheck(t, part) {
   return {
     id: part.id,
     tone: getTone(part),
     title: part.id.toUpperCase(),
-    subtitle: part.records.join('\n') || t('lookups:emailDns.noRecord'),
+    ...getRecordFields(t, part),
     status: `${part.points}/${part.maxPoints}`,
     note: getNote(t, part),
   };

@@ -16,7 +16,7 @@ export function HeaderCheckResult({report}) {
           isCopyable
           label={t('lookups:headerCheck.finalUrl')}
           value={report.subject}
-          note={report.restrictionNote}
+          note={report.subjectNote}
         />
       </ScoreCard>
       <SectionTitle>{t('lookups:headerCheck.headersTitle')}</SectionTitle>

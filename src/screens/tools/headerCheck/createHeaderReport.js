@@ -40,7 +40,7 @@ export function createHeaderReport(result, {t}) {
     .map(header => createFix(t, header));
   return {
     subject: finalUrl,
-    restrictionNote: isRestricted
+    subjectNote: isRestricted
       ? t('lookups:headerCheck.restricted', {statusCode})
       : null,
     score,

@@ -21,9 +21,9 @@ export function CheckRow({
         subtitle={subtitle}
         badge={<Badge tone={tone} label={status} />}
       />
-      {note ? (
+      {note || value ? (
         <View style={styles.detail}>
-          <AppText variant="secondary">{note}</AppText>
+          {note ? <AppText variant="secondary">{note}</AppText> : null}
           {value ? <CodeBlock name={subtitle} text={value} /> : null}
         </View>
       ) : null}

@@ -7,6 +7,7 @@ import {Button} from '../../../components/Button';
 import {CopyIconButton} from '../../../components/CopyIconButton';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {RADIUS, SPACING} from '../../../theme/tokens';
+import {insertColonBreaks} from './insertColonBreaks';
 
 const PREVIEW_LINE_COUNT = 6;
 const PREVIEW_LENGTH = 240;
@@ -30,7 +31,7 @@ export function CodeBlock({name, text}) {
     <View style={[styles.block, {backgroundColor: colors.background}]}>
       <View style={styles.row}>
         <AppText variant="code" style={styles.text}>
-          {isLong && !isExpanded ? `${preview}…` : text}
+          {insertColonBreaks(isLong && !isExpanded ? `${preview}…` : text)}
         </AppText>
         <CopyIconButton name={name} text={text} />
       </View>

@@ -2,7 +2,7 @@
 // `formatReport` writes it as text, so the two always agree. Its shared fields are:
 //   verdict   {tone, title, message}
 //   findings  further verdicts
-//   subject   what `score` applies to
+//   subject   the name or address that was checked, with an optional `subjectNote`
 //   score     0 to 100
 //   period    {tone, title, fraction, rows}
 //   checks    [{id, tone, title, subtitle, status, note, value}]
@@ -43,6 +43,7 @@ function formatRow({label, value, note}) {
 export function formatReport({
   verdict,
   subject,
+  subjectNote,
   score,
   findings = [],
   period,
@@ -53,6 +54,7 @@ export function formatReport({
   const paragraphs = [
     [
       subject,
+      subjectNote,
       score !== undefined && `${score}/100`,
       verdict.title,
       verdict.message,

@@ -8,6 +8,7 @@ import {Surface} from '../../../components/Surface';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {SPACING} from '../../../theme/tokens';
 import {DetailSections} from '../lookupParts/DetailSections';
+import {insertColonBreaks} from '../lookupParts/insertColonBreaks';
 
 // The largest scale at which an IPv4 address fits on one line of a narrow phone.
 const MAX_ADDRESS_SCALE = 1.1;
@@ -30,7 +31,7 @@ export function IdentityResult({
             align="center"
             maxScale={MAX_ADDRESS_SCALE}
             style={styles.address}>
-            {ip}
+            {insertColonBreaks(ip)}
           </AppText>
           <AppText variant="secondary" color="textSecondary" align="center">
             {verdict.message}
