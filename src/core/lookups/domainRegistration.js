@@ -1,4 +1,4 @@
-import {requireDomain, validateRegistrableDomainInput} from './lookupInput';
+import {requireValidInput, validateRegistrableDomainInput} from './lookupInput';
 import {findRdapUrl, queryRdap} from './registration/rdapClient';
 import {queryWhois} from './registration/whoisClient';
 
@@ -31,7 +31,10 @@ const REGISTERED_BY_OUTCOME = {
  * `source` is `{protocol, host, rawReply}`. Throttling rejects with `rateLimited`.
  */
 export async function getDomainRegistration(net, {domain: domainText, signal}) {
-  const domain = requireDomain(validateRegistrableDomainInput, domainText);
+  const {domain} = requireValidInput(
+    validateRegistrableDomainInput,
+    domainText,
+  );
   const tld = domain.split('.').at(-1);
   const baseUrl = await findRdapUrl(net, {tld, signal});
   const record = baseUrl

@@ -3,7 +3,7 @@ import {queryDoh} from '../dns/doh';
 import {evaluateDmarc, findDmarcRecord} from './email/dmarc';
 import {evaluateMx} from './email/mx';
 import {checkSpf} from './email/spf';
-import {requireDomain, validateMailDomainInput} from './lookupInput';
+import {requireValidInput, validateMailDomainInput} from './lookupInput';
 
 /**
  * Resolves `{domain, domainExists, score, parts}`. Each of the three `parts` is
@@ -11,7 +11,7 @@ import {requireDomain, validateMailDomainInput} from './lookupInput';
  * is set when the record in force belongs to another domain.
  */
 export async function checkEmailDns(net, {domain: domainText, signal}) {
-  const domain = requireDomain(validateMailDomainInput, domainText);
+  const {domain} = requireValidInput(validateMailDomainInput, domainText);
 
   return runWithChildSignal(signal, async childSignal => {
     const queryDns = (name, type) =>

@@ -68,14 +68,14 @@ export function validateUrlInput(text) {
   return {url: `https://${urlHost}${urlPort}${urlPath}`};
 }
 
-/** Returns the `domain` that `validate` reads from `text`, or throws `invalidInput`. */
-export function requireDomain(validate, text) {
-  const {domain, errorCode} = validate(text);
-  if (errorCode) {
+/** Returns what `validate` reads from `text`, or throws `invalidInput`. */
+export function requireValidInput(validate, text) {
+  const result = validate(text);
+  if (result.errorCode) {
     throw new CodedError(
       'invalidInput',
-      `domain was refused with errorCode=${errorCode}`,
+      `text was refused with errorCode=${result.errorCode}`,
     );
   }
-  return domain;
+  return result;
 }

@@ -1,9 +1,16 @@
 import {CodedError} from '../errors';
 import {assertHttpSuccess, HTTP_TIMEOUT_MS} from '../http';
 import {HEADER_RULES} from './headers/headerRules';
+import {requireValidInput, validateUrlInput} from './lookupInput';
 
 // A page behind a login still carries the site's own headers.
 const RESTRICTED_STATUS_CODES = [401, 403];
+
+function getAbsoluteUrl(url) {
+  return /^https?:\/\//.test(url)
+    ? url
+    : requireValidInput(validateUrlInput, url).url;
+}
 
 /** Refuses to score an error page, whose headers often come from a proxy. */
 function assertScorable(response) {
@@ -23,7 +30,7 @@ function assertScorable(response) {
  */
 export async function checkSecurityHeaders(net, {url, signal}) {
   const response = await net.requestHttp({
-    url,
+    url: getAbsoluteUrl(url),
     // Some sites add their policies only to a response for a browser.
     headers: {Accept: 'text/html,*/*;q=0.8'},
     headersOnly: true,
