@@ -8,7 +8,7 @@ import {createFieldReader} from './whoisFields';
 import {FIELD_LABELS, OUTCOME_PATTERNS} from './whoisVocabulary';
 
 // .co.jp gives its status and expiry together: `[State] Connected (2030/01/31)`.
-const JP_STATE_PATTERN = /^\[State\] +([^(\n]+?)(?: \((.+)\))?\s*$/m;
+const JP_STATE_PATTERN = /^\[State\]([^(\n]*)(.*)/m;
 // `Example Ltd [Tag = EXAMPLE]` or `Example Corp.(http://example.kr)`.
 const REGISTRAR_SUFFIX_PATTERN = /\s*(\[Tag = .*\]|\(\s*https?:.*\))$/;
 // `clientHold https://icann.org/epp#clientHold` or `ok - Normal state`.
