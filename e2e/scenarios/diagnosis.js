@@ -50,6 +50,7 @@ module.exports = [
     healthy: {net: 'ipv6Working'},
     wifi: {net: 'lossyWifi'},
     uplink: {net: 'distantUplink'},
+    'router-down': {net: 'timeout'},
     'internet-down': {net: 'uplinkDown'},
     'dns-down': {net: 'dnsDown'},
     ipv6: {net: 'ipv6Broken'},

@@ -37,6 +37,11 @@ const CASES = [
     expectedCause: 'uplink',
   },
   {
+    name: 'a dead Wi-Fi link',
+    injectFault: ({wifiLink}) => wifiLink.setLoss(100),
+    expectedCause: 'routerDown',
+  },
+  {
     name: 'a dead uplink',
     injectFault: ({uplink}) => uplink.setLoss(100),
     expectedCause: 'internetDown',

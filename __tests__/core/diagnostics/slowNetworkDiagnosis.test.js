@@ -21,7 +21,7 @@ test.each([
   ['lossyUplink', 'uplink'],
   ['distantUplink', 'uplink'],
   ['uplinkDown', 'internetDown'],
-  ['refused', 'internetDown'],
+  ['timeout', 'routerDown'],
   ['slowDns', 'dnsSlow'],
   ['dnsDown', 'dnsDown'],
   ['ipv6Broken', 'ipv6'],

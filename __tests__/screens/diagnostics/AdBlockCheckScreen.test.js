@@ -10,7 +10,7 @@ test.each([
   [
     'partialAdBlocker',
     '8 of 12 blocked',
-    /some ads get through.* 1 could not be checked/,
+    /some ads get through.* 1 of the 12 could not be checked/,
   ],
   ['adBlocker', '12 of 12 blocked', /^An ad blocker is working/],
 ])('the %s network shows "%s"', async (outcome, title, messagePattern) => {

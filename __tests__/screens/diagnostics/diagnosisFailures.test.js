@@ -14,11 +14,7 @@ const FAILURE_TITLES = {
 describe.each([
   [
     'Slow Network Diagnosis',
-    {
-      ...FAILURE_TITLES,
-      timeout: 'The internet is not answering',
-      refused: 'The internet is not answering',
-    },
+    {...FAILURE_TITLES, timeout: 'Your router is not answering'},
   ],
   ['DNS Compare', FAILURE_TITLES],
   ['IPv6 Test', FAILURE_TITLES],

@@ -1,6 +1,7 @@
 import {DNS_TIMING_DOMAINS} from '../../config';
 import {createUncachedName, timeLookups} from '../dns/lookupTiming';
 import {lookUpAddresses} from '../dns/systemResolver';
+import {CodedError} from '../errors';
 import {PROBE_TIMEOUT_MS, runProbeSeries} from './probeSeries';
 import {probeEndpoint, probeTarget, raceProbes} from './reachability';
 
@@ -28,15 +29,23 @@ export async function findRouterEndpoint(net, {gateway, signal}) {
 }
 
 /**
- * Resolves an open endpoint of the public target, or `null`. A refusal does not
- * count: it comes from a firewall on the way. IPv6 serves networks without IPv4.
+ * Resolves an open endpoint of the public target, or `null`. IPv6 serves networks
+ * without IPv4. A refusal rejects: it comes from a firewall, not from a fault.
  */
 export async function findInternetEndpoint(net, {signal}) {
-  for (const family of [4, 6]) {
-    const endpoint = await probeTarget(net, {family, signal});
-    if (endpoint.status === 'open') {
-      return endpoint;
-    }
+  const ipv4 = await probeTarget(net, {family: 4, signal});
+  if (ipv4.status === 'open') {
+    return ipv4;
+  }
+  const ipv6 = await probeTarget(net, {family: 6, signal});
+  if (ipv6.status === 'open') {
+    return ipv6;
+  }
+  if (ipv4.status === 'refused') {
+    throw new CodedError(
+      'refused',
+      `The connect to address=${ipv4.address} was refused`,
+    );
   }
   return null;
 }

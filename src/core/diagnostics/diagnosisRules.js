@@ -113,7 +113,7 @@ function getInternetCause({router, internet}) {
     return 'cellular';
   }
   if (internet.state === 'noAnswer') {
-    return 'internetDown';
+    return router.state === 'noAnswer' ? 'routerDown' : 'internetDown';
   }
   // Only the router stage can tell the Wi-Fi link from the line behind it.
   return router.state === 'skipped' ? 'connection' : 'uplink';

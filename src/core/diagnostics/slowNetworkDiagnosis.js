@@ -102,6 +102,9 @@ export async function diagnoseSlowNetwork(
   reportStep('internet');
   stages.internet = await runInternetStage(net, {signal});
   if (stages.internet.state === 'noAnswer') {
+    if (stages.router.reason === 'routerSilent') {
+      stages.router = createUnansweredStage();
+    }
     stages.dns = createSkippedStage('noInternet');
     stages.ipv6 = createSkippedStage('noInternet');
     return {cause: findCause(stages), stages};

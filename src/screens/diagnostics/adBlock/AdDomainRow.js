@@ -36,7 +36,7 @@ export function AdDomainRow({owner, domain, state, reason, address}) {
 }
 
 const styles = StyleSheet.create({
-  row: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
+  row: {gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

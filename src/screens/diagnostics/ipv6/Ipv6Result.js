@@ -1,10 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
 import {Columns} from '../../../components/Columns';
+import {CopyIconButton} from '../../../components/CopyIconButton';
 import {DetailRow} from '../../../components/DetailRow';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {VerdictCard} from '../../../components/VerdictCard';
+import {insertColonBreaks} from '../../tools/lookupParts/insertColonBreaks';
 import {AdviceList} from '../AdviceList';
 import {FamilyCard} from './FamilyCard';
 import {describeChecks, describeFamilies} from './ipv6Text';
@@ -29,6 +31,7 @@ const CHECK_ICONS = {
 export function Ipv6Result({result}) {
   const {t} = useTranslation();
   const {verdict, publicIp} = result;
+  const addressLabel = t('diagnosis:ipv6.publicAddress');
   return (
     <>
       <VerdictCard
@@ -53,9 +56,9 @@ export function Ipv6Result({result}) {
         ))}
         {publicIp && (
           <DetailRow
-            isCopyable
-            label={t('diagnosis:ipv6.publicAddress')}
-            value={publicIp}
+            label={addressLabel}
+            value={insertColonBreaks(publicIp)}
+            actions={<CopyIconButton name={addressLabel} text={publicIp} />}
           />
         )}
       </RowGroup>

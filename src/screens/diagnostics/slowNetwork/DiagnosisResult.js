@@ -11,6 +11,7 @@ const ADVICE_BY_CAUSE = {
   uplink: ['pauseDownloads', 'restartRouter', 'callProvider'],
   connection: ['moveCloser', 'pauseDownloads', 'restartRouter'],
   cellular: ['findSignal', 'reconnectCellular'],
+  routerDown: ['moveCloser', 'restartRouter', 'signIn'],
   internetDown: ['checkCables', 'restartRouter', 'signIn', 'callProvider'],
   dnsSlow: ['compareDns', 'restartRouter'],
   dnsDown: ['restartRouter', 'checkFilters', 'compareDns'],
