@@ -1,34 +1,64 @@
 // Android reports a download's progress at most this often.
 const MAX_REPORT_INTERVAL_MS = 100;
 
-const RAMP_UP_FRACTION = 1 / 3;
-const MAX_RAMP_UP_MS = 2000;
+const RAMP_UP_FRACTION = 0.2;
+const FIT_INTERVAL_COUNT = 40;
 const MIN_STABLE_TRANSFER_MS = 2000;
-const MAX_STABLE_DEVIATION = 0.06;
+const MAX_STABLE_DEVIATION = 0.15;
 
-function interpolateByteCount(reports, timeMs) {
-  const nextIndex = reports.findIndex(report => report.timeMs > timeMs);
-  if (nextIndex === -1) {
-    return reports.at(-1).byteCount;
-  }
-  const previous = reports[nextIndex - 1];
-  const next = reports[nextIndex];
-  const fraction = (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
-  return previous.byteCount + fraction * (next.byteCount - previous.byteCount);
+/** Returns the byte count at each of the ascending `timesMs`. */
+function interpolateByteCounts(reports, timesMs) {
+  let index = 0;
+  return timesMs.map(timeMs => {
+    while (index < reports.length - 1 && reports[index + 1].timeMs <= timeMs) {
+      index += 1;
+    }
+    const previous = reports[index];
+    const next = reports[index + 1];
+    if (!next) {
+      return previous.byteCount;
+    }
+    const fraction =
+      (timeMs - previous.timeMs) / (next.timeMs - previous.timeMs);
+    return (
+      previous.byteCount + fraction * (next.byteCount - previous.byteCount)
+    );
+  });
+}
+
+/** Returns the least-squares slope of evenly spaced `values`, per index. */
+function fitSlope(values) {
+  const middleIndex = (values.length - 1) / 2;
+  let covariance = 0;
+  let variance = 0;
+  values.forEach((value, index) => {
+    covariance += (index - middleIndex) * (value - values[0]);
+    variance += (index - middleIndex) ** 2;
+  });
+  return covariance / variance;
 }
 
 /**
- * Bytes that arrived after a stream's last report are not counted yet, so neither
- * is that time. Silence beyond one report interval is a stall, and does count.
+ * After a lost packet TCP holds data back and then delivers it at once. A fitted
+ * slope tolerates such a burst; the difference between two end points does not.
  */
 function getStreamMbps(reports, startMs, endMs) {
-  const unreportedMs = Math.max(0, endMs - reports.at(-1).timeMs);
+  // Bytes since the last report are not counted yet, so neither is their time.
+  // Silence beyond one report interval is a stall, and does count.
+  const silentMs = Math.max(0, endMs - reports.at(-1).timeMs);
   const durationMs =
-    endMs - startMs - Math.min(unreportedMs, MAX_REPORT_INTERVAL_MS);
-  const byteCount =
-    interpolateByteCount(reports, endMs) -
-    interpolateByteCount(reports, startMs);
-  return durationMs > 0 ? (byteCount * 8) / (durationMs * 1000) : 0;
+    endMs - startMs - Math.min(silentMs, MAX_REPORT_INTERVAL_MS);
+  if (durationMs <= 0) {
+    return 0;
+  }
+  const intervalMs = durationMs / FIT_INTERVAL_COUNT;
+  const timesMs = Array.from(
+    {length: FIT_INTERVAL_COUNT + 1},
+    (_, index) => startMs + index * intervalMs,
+  );
+  const bytesPerMs =
+    fitSlope(interpolateByteCounts(reports, timesMs)) / intervalMs;
+  return (bytesPerMs * 8) / 1000;
 }
 
 function getTotalMbps(streams, startMs, endMs) {
@@ -39,8 +69,8 @@ function getTotalMbps(streams, startMs, endMs) {
 }
 
 /**
- * Returns `{mbps, isStable}` at `nowMs`, without the ramp-up. Each of `streams` is a
- * list of cumulative `{timeMs, byteCount}` reports that starts with two zeros.
+ * Returns `{mbps, isStable}` at `nowMs`, without the ramp-up. Each of `streams` lists
+ * cumulative `{timeMs, byteCount}` reports, of which the first is zero in both fields.
  * The estimate is stable when both halves of the measured period agree.
  */
 export function estimateThroughput(streams, nowMs) {
@@ -48,8 +78,7 @@ export function estimateThroughput(streams, nowMs) {
     ...streams.map(reports => reports[1]?.timeMs ?? nowMs),
   );
   const transferMs = nowMs - firstByteMs;
-  const startMs =
-    firstByteMs + Math.min(transferMs * RAMP_UP_FRACTION, MAX_RAMP_UP_MS);
+  const startMs = firstByteMs + transferMs * RAMP_UP_FRACTION;
   const middleMs = (startMs + nowMs) / 2;
 
   const mbps = getTotalMbps(streams, startMs, nowMs);
