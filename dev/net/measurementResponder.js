@@ -1,4 +1,5 @@
 import {HEALTH_TARGETS, SPEED_DOWNLOAD_URL} from '../../src/config';
+import {lookupResponder} from './lookupResponder';
 
 const TARGETS = HEALTH_TARGETS.map((target, index) => ({
   ...target,
@@ -54,9 +55,12 @@ async function probeTcp({host}, {outcome, memory, sleep, waitForTimeout}) {
   return {status: 'open', rttMs};
 }
 
-function getCertificateChain({host}, {outcome}) {
-  if (outcome === 'captivePortal' && resolveHost({host})) {
-    return {certificates: [], protocol: 'TLSv1.2', trusted: false};
+function getCertificateChain({host}, context) {
+  if (context.outcome === 'captivePortal' && resolveHost({host})) {
+    return lookupResponder.getCertificateChain(
+      {host: 'self-signed.example'},
+      context,
+    );
   }
 }
 

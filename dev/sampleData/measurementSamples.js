@@ -60,6 +60,7 @@ function buildHealthRun(runIndex) {
     startedAt: moment()
       .subtract(3 + 31 * runIndex, 'hours')
       .toISOString(),
+    isCellular: false,
     ...summarizeSamples(rawSamples),
     otherFailedTargets: null,
   };

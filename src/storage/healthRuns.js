@@ -15,6 +15,7 @@ export const healthRunsRecord = defineRecord({
       id: v.string(),
       target: targetSchema,
       startedAt: timestampSchema,
+      isCellular: v.boolean(),
       samples: v.array(
         v.object({t: v.number(), rttMs: v.nullable(v.number())}),
       ),

@@ -1,9 +1,18 @@
 import {HEALTH_TARGETS} from '../../config';
-import {assertNotAborted, runWithChildSignal} from '../cancellation';
+import {
+  assertNotAborted,
+  runWithChildSignal,
+  sleepFor,
+  waitForPromise,
+} from '../cancellation';
+import {didResolve} from '../didResolve';
 import {CodedError} from '../errors';
-import {HEALTH_PORT, runHealthTest} from './healthTest';
+import {inspectTls} from '../lookups/tlsInspection';
+import {HEALTH_INTERVAL_MS, runHealthTest} from './healthTest';
+import {summarizeSamples} from './sampleStatistics';
 
-const HANDSHAKE_TIMEOUT_MS = 5000;
+const HANDSHAKE_TIMEOUT_MS = 2000;
+const INTERCEPTION_PROBLEMS = ['selfSigned', 'untrusted', 'wrongHost'];
 
 // Below this loss, a brief check of the other targets could pass by chance.
 const MIN_FAILED_TARGET_LOSS_PCT = 50;
@@ -15,20 +24,41 @@ const MAX_COMPARISON_LOSS_PCT = 20;
  * certificate. A failed handshake proves nothing and is left to the probes.
  */
 async function assertNotIntercepted(net, host, signal) {
-  const chain = await net
-    .getCertificateChain({
-      host,
-      port: HEALTH_PORT,
+  const {problems} = await runWithChildSignal(signal, childSignal =>
+    waitForPromise(inspectTls(net, {host, signal: childSignal}), {
       timeoutMs: HANDSHAKE_TIMEOUT_MS,
-      signal,
-    })
-    .catch(() => null);
-  if (chain && !chain.trusted) {
+    }),
+  ).catch(() => ({problems: []}));
+  assertNotAborted(signal);
+  if (problems.some(problem => INTERCEPTION_PROBLEMS.includes(problem))) {
     throw new CodedError(
       'tlsFailure',
-      `host=${host} answered with an untrusted certificate`,
+      `The certificate of host=${host} has problems=${problems}`,
     );
   }
+}
+
+function probeTarget(net, {host, onProgress, signal}) {
+  return runWithChildSignal(signal, childSignal => {
+    const rawSamples = [];
+    async function reportSample(sample) {
+      rawSamples.push(sample);
+      // A lost probe settles just as a later one is being timed. The delay keeps
+      // the render that follows `onProgress` out of that probe's round-trip time.
+      if (await didResolve(sleepFor(HEALTH_INTERVAL_MS / 2, childSignal))) {
+        // Summarised from the start, because a new minimum can reclassify a sample.
+        onProgress?.({
+          summary: summarizeSamples(rawSamples),
+          isComparing: false,
+        });
+      }
+    }
+    return runHealthTest(net, {
+      host,
+      onSample: reportSample,
+      signal: childSignal,
+    });
+  });
 }
 
 async function isTargetReachable(net, host, signal) {
@@ -56,31 +86,24 @@ async function findFailedTargetIds(net, targets, signal) {
  * Runs the health test against `target`, one of `HEALTH_TARGETS`, and briefly checks
  * the others if it fails. Resolves the test's summary plus `otherFailedTargets`:
  * their ids, or `null` if they were not checked.
- * `onProgress` receives `{rawSamples, isComparing}`.
+ * `onProgress` receives `{summary, isComparing}`.
  */
-export function assessHealth(net, {target, onProgress, signal}) {
-  return runWithChildSignal(signal, async childSignal => {
-    let rawSamples = [];
-    function addSample(sample) {
-      rawSamples = [...rawSamples, sample];
-      onProgress?.({rawSamples, isComparing: false});
-    }
-
-    const {host} = target;
-    const [summary] = await Promise.all([
-      runHealthTest(net, {host, onSample: addSample, signal: childSignal}),
-      assertNotIntercepted(net, host, childSignal),
-    ]);
-    if (summary.lossPct < MIN_FAILED_TARGET_LOSS_PCT) {
-      return {...summary, otherFailedTargets: null};
-    }
-
-    onProgress?.({rawSamples, isComparing: true});
-    const otherFailedTargets = await findFailedTargetIds(
-      net,
-      HEALTH_TARGETS.filter(({id}) => id !== target.id),
-      childSignal,
-    );
-    return {...summary, otherFailedTargets};
+export async function assessHealth(net, {target, onProgress, signal}) {
+  await assertNotIntercepted(net, target.host, signal);
+  const summary = await probeTarget(net, {
+    host: target.host,
+    onProgress,
+    signal,
   });
+  if (summary.lossPct < MIN_FAILED_TARGET_LOSS_PCT) {
+    return {...summary, otherFailedTargets: null};
+  }
+
+  onProgress?.({summary, isComparing: true});
+  const otherFailedTargets = await findFailedTargetIds(
+    net,
+    HEALTH_TARGETS.filter(({id}) => id !== target.id),
+    signal,
+  );
+  return {...summary, otherFailedTargets};
 }

@@ -2,7 +2,7 @@ import {CodedError} from '../errors';
 import {runProbeSeries} from './probeSeries';
 import {summarizeSamples} from './sampleStatistics';
 
-export const HEALTH_PORT = 443;
+const HEALTH_PORT = 443;
 export const HEALTH_PROBE_COUNT = 30;
 export const HEALTH_INTERVAL_MS = 1000;
 

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import {getMean} from './sampleStatistics';
 
-export const MAX_SPEED_RUN_COUNT = 500;
+const MAX_SPEED_RUN_COUNT = 500;
 // Crossing time zones can bring back a date up to two days earlier.
 const MAX_COUNTER_COUNT = 3;
 const TREND_DAY_COUNT = 7;

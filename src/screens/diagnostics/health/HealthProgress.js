@@ -11,10 +11,15 @@ import {SPACING} from '../../../theme/tokens';
 import {HealthChartCard} from './HealthChartCard';
 import {HealthFigures} from './HealthFigures';
 
-export function HealthProgress({targetName, rawSamples = [], isComparing}) {
+const EMPTY_SUMMARY = summarizeSamples([]);
+
+export function HealthProgress({
+  targetName,
+  summary = EMPTY_SUMMARY,
+  isComparing,
+}) {
   const {t} = useTranslation();
-  // Summarised from the start each time, because a new minimum can reclassify a sample.
-  const summary = summarizeSamples(rawSamples);
+  const sampleCount = summary.samples.length;
   const label = isComparing
     ? t('health:progress.comparing')
     : t('health:progress.probing', {target: targetName});
@@ -29,14 +34,14 @@ export function HealthProgress({targetName, rawSamples = [], isComparing}) {
           </AppText>
           <AppText variant="secondary" color="textSecondary">
             {t('health:progress.count', {
-              done: rawSamples.length,
+              done: sampleCount,
               total: HEALTH_PROBE_COUNT,
             })}
           </AppText>
         </View>
         <ProgressBar
           label={label}
-          fraction={rawSamples.length / HEALTH_PROBE_COUNT}
+          fraction={sampleCount / HEALTH_PROBE_COUNT}
         />
       </Surface>
       <HealthChartCard samples={summary.samples} />

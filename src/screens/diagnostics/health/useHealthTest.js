@@ -9,14 +9,23 @@ import {saveHealthRun} from '../../../store/healthSlice';
 /** Returns the task that tests `target` and stores the run. Its result is `{run, isSaved}`. */
 export function useHealthTest(target) {
   const dispatch = useDispatch();
-  return useNetworkTask('internet', async ({net, signal, setProgress}) => {
-    const startedAt = new Date().toISOString();
-    const assessment = await assessHealth(net, {
-      target,
-      onProgress: setProgress,
-      signal,
-    });
-    const run = {id: createUuid(), target: target.id, startedAt, ...assessment};
-    return {run, isSaved: await didResolve(dispatch(saveHealthRun(run)))};
-  });
+  return useNetworkTask(
+    'internet',
+    async ({net, connection, signal, setProgress}) => {
+      const startedAt = new Date().toISOString();
+      const assessment = await assessHealth(net, {
+        target,
+        onProgress: setProgress,
+        signal,
+      });
+      const run = {
+        id: createUuid(),
+        target: target.id,
+        startedAt,
+        isCellular: connection.type === 'cellular',
+        ...assessment,
+      };
+      return {run, isSaved: await didResolve(dispatch(saveHealthRun(run)))};
+    },
+  );
 }

@@ -8,6 +8,8 @@ import {
 import {useFormatters} from '../../../hooks/useFormatters';
 
 const VERDICT_TONES = {good: 'success', unstable: 'warning', poor: 'error'};
+// The advice for these mentions the router, which mobile data does not use.
+const ROUTER_TOPICS = ['unstable', 'poor', 'connection'];
 const MIN_WHOLE_NUMBER_MS = 10;
 
 const getTargetName = targetId => findHealthTarget(targetId).name;
@@ -29,6 +31,13 @@ export function useHealthText() {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
 
+  function describeAdvice(run, values) {
+    const topic = getAdviceTopic(run);
+    return run.isCellular && ROUTER_TOPICS.includes(topic)
+      ? t(`health:cellularAdvice.${topic}`)
+      : t(`health:advice.${topic}`, values);
+  }
+
   function describeRun(run) {
     const verdict = getHealthVerdict(run);
     const values = {
@@ -45,7 +54,7 @@ export function useHealthText() {
           `health:finding.${getFinding(run.lossPct, verdict)}`,
           values,
         ),
-        advice: t(`health:advice.${getAdviceTopic(run)}`, values),
+        advice: describeAdvice(run, values),
       }),
     };
   }

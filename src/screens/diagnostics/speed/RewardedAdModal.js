@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
 
 import {useServices} from '../../../hooks/useServices';
+import {useTheme} from '../../../theme/ThemeProvider';
 import {HouseAd} from './HouseAd';
 import {useCountdown} from './useCountdown';
 
@@ -14,6 +15,8 @@ const FADE_DURATION_MS = 180;
 export function RewardedAdModal() {
   const {t} = useTranslation();
   const {ads} = useServices();
+  // The animation library reads a duration of 0 as "use the default".
+  const fadeMs = useTheme().isMotionReduced ? 1 : FADE_DURATION_MS;
   const [isVisible, setIsVisible] = useState(false);
   const {remainingSeconds, reset} = useCountdown(
     AD_DURATION_SECONDS,
@@ -47,8 +50,8 @@ export function RewardedAdModal() {
       hasBackdrop={false}
       animationIn="fadeIn"
       animationOut="fadeOut"
-      animationInTiming={FADE_DURATION_MS}
-      animationOutTiming={FADE_DURATION_MS}
+      animationInTiming={fadeMs}
+      animationOutTiming={fadeMs}
       statusBarTranslucent
       navigationBarTranslucent
       onBackButtonPress={close}

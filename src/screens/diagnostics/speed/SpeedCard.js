@@ -3,9 +3,10 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Gauge} from '../../../components/charts/Gauge';
+import {Icon} from '../../../components/Icon';
 import {Surface} from '../../../components/Surface';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {SPACING} from '../../../theme/tokens';
+import {SPACING, TYPOGRAPHY} from '../../../theme/tokens';
 import {SpeedVerdict} from './SpeedVerdict';
 import {useSpeedFormatters} from './useSpeedFormatters';
 
@@ -27,14 +28,14 @@ export function SpeedCard({isRunning, measurement}) {
   return (
     <Surface style={styles.card}>
       <Gauge fraction={getGaugeFraction(mbps)}>
-        <View accessible>
-          <AppText
-            variant="hero"
-            color={mbps > 0 ? 'text' : 'textSecondary'}
-            align="center"
-            maxScale={1}>
-            {mbps > 0 ? formatFigure(mbps) : '–'}
-          </AppText>
+        <View accessible style={styles.reading}>
+          {isRunning || measurement ? (
+            <AppText variant="hero" maxScale={1}>
+              {formatFigure(mbps)}
+            </AppText>
+          ) : (
+            <Icon name="speed" size={TYPOGRAPHY.hero.lineHeight} />
+          )}
           <AppText
             color="textSecondary"
             align="center"
@@ -58,6 +59,7 @@ export function SpeedCard({isRunning, measurement}) {
 
 const styles = StyleSheet.create({
   card: {alignItems: 'center', gap: SPACING.sm},
+  reading: {alignItems: 'center'},
   // As high as the verdict, so that the card keeps its size when a test ends.
   caption: {
     alignSelf: 'stretch',
