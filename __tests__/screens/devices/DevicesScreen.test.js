@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../../../dev/createFakeServices';
+import {HOME_WIFI} from '../../../dev/fakeConnection';
 import {loadSamples} from '../../../dev/sampleData';
 import {
   getButton,
@@ -230,4 +231,19 @@ test('a long list is searched by vendor', async () => {
 
   expect(screen.getByText('254 devices')).toBeOnTheScreen();
   expect(getButton(/192\.168\.1\./)).toHaveTextContent(/Study Printer/);
+});
+
+test('a scan is listed when the gateway was unknown at launch', async () => {
+  const services = createFakeServices();
+  jest
+    .spyOn(services.connection, 'subscribe')
+    .mockImplementationOnce(listener => {
+      listener({type: 'wifi', wifi: {...HOME_WIFI, gateway: null}});
+      return () => {};
+    });
+  await renderApp({services});
+
+  await runScan();
+
+  expect(screen.getByText('12 devices')).toBeOnTheScreen();
 });

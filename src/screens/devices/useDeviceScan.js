@@ -5,7 +5,7 @@ import {extendDeviceScan, runDeviceScan} from '../../core/devices/deviceScan';
 import {runNetworkTask} from '../../core/networkTask';
 import {useAsyncTask} from '../../hooks/useAsyncTask';
 import {useServices} from '../../hooks/useServices';
-import {selectConnection} from '../../store/connectionSlice';
+import {connectionChanged, selectConnection} from '../../store/connectionSlice';
 import {
   selectNetworks,
   selectUnsavedScan,
@@ -35,7 +35,10 @@ export function useDeviceScan() {
       setProgress(progress);
     }
 
-    function findDevices({net, connection: {wifi}, signal: taskSignal}) {
+    function findDevices({net, connection, signal: taskSignal}) {
+      // The list finds its network by gateway, which the system may have reported only now.
+      dispatch(connectionChanged(connection));
+      const {wifi} = connection;
       const options = {onUpdate, signal: taskSignal};
       return baseScan
         ? extendDeviceScan(net, {...options, scan: baseScan})

@@ -9,7 +9,7 @@ import {MacRow} from './MacRow';
 
 export function DeviceFacts({device}) {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormatters();
+  const {formatDate, formatRelativeTime} = useFormatters();
   const hasOtherName =
     device.name !== null && device.name !== getDeviceTitle(t, device);
 
@@ -23,11 +23,13 @@ export function DeviceFacts({device}) {
       <Columns>
         <DetailRow
           label={t('devices:detail.firstSeen')}
-          value={formatDateTime(device.firstSeen)}
+          value={formatDate(device.firstSeen)}
+          note={formatRelativeTime(device.firstSeen)}
         />
         <DetailRow
           label={t('devices:detail.lastSeen')}
-          value={formatDateTime(device.lastSeen)}
+          value={formatDate(device.lastSeen)}
+          note={formatRelativeTime(device.lastSeen)}
         />
       </Columns>
     </RowGroup>
