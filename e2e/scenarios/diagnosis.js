@@ -65,6 +65,16 @@ module.exports = [
     denied: {permissions: 'localNetworkDenied'},
   }),
   {
+    name: 'compare-addresses',
+    outcomes: {net: 'slowDns'},
+    async run(app) {
+      await startTool(app, 'dnsCompare');
+      await app
+        .findControl('button', app.t('common:tool.copyResult'))
+        .scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'compare-invalid',
     run: app => startTool(app, 'dnsCompare', '192.168.1.300'),
   },

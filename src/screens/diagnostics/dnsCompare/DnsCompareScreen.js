@@ -45,7 +45,7 @@ export function DnsCompareScreen() {
         <Surface>
           <TextField
             label={t('diagnosis:dnsCompare.fieldLabel')}
-            placeholder={t('diagnosis:dnsCompare.fieldPlaceholder')}
+            placeholder="192.168.1.2"
             keyboardType="url"
             returnKeyType="go"
             onSubmitEditing={startComparison}
