@@ -30,8 +30,8 @@ function buildSpeedRuns(dailySpeeds) {
         id: `sample-speed-${dayIndex}-${runIndex}`,
         at: moment.max(time, day.startOf('day')).toISOString(),
         mbps,
-        bytes: mbps * 260e3,
-        durationMs: 2200,
+        bytes: mbps * 515e3,
+        durationMs: 4200,
         viaAd: false,
       };
     }),

@@ -8,6 +8,9 @@ export const MAX_SPEED_TEST_BYTES = 200e6;
 const MAX_DURATION_MS = 10000;
 // On a slow link an estimate looks stable well before it is accurate.
 const MIN_BYTES = 34e6;
+// A faster link delivers MIN_BYTES before the bursts after packet loss average out.
+const FAST_LINK_MBPS = 120;
+const MIN_FAST_LINK_DURATION_MS = 4200;
 const MAX_STALL_MS = 3000;
 const CHECK_INTERVAL_MS = 100;
 // Leaves room for a timer that fires late.
@@ -72,9 +75,13 @@ function measureDownload({streams, getElapsedMs}) {
   const lastReports = streams.map(reports => reports.at(-1));
   const {mbps, isStable} = estimateThroughput(streams, elapsedMs);
   const bytes = lastReports.reduce((sum, {byteCount}) => sum + byteCount, 0);
+  const hasEnoughData =
+    mbps > FAST_LINK_MBPS
+      ? elapsedMs >= MIN_FAST_LINK_DURATION_MS
+      : bytes >= MIN_BYTES;
   return {
     result: {mbps, bytes, durationMs: Math.round(elapsedMs)},
-    isFinal: (isStable && bytes >= MIN_BYTES) || elapsedMs >= LAST_CHECK_MS,
+    isFinal: (isStable && hasEnoughData) || elapsedMs >= LAST_CHECK_MS,
     isStalled: lastReports.every(
       ({timeMs}) => elapsedMs - timeMs > MAX_STALL_MS,
     ),

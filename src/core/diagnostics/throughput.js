@@ -3,7 +3,6 @@ const MAX_REPORT_INTERVAL_MS = 100;
 
 const RAMP_UP_FRACTION = 0.2;
 const FIT_INTERVAL_COUNT = 40;
-const MIN_STABLE_TRANSFER_MS = 2000;
 const MAX_STABLE_DEVIATION = 0.15;
 
 /** Returns the byte count at each of the ascending `timesMs`. */
@@ -88,8 +87,6 @@ export function estimateThroughput(streams, nowMs) {
   );
   return {
     mbps,
-    isStable:
-      transferMs >= MIN_STABLE_TRANSFER_MS &&
-      deviationMbps < mbps * MAX_STABLE_DEVIATION,
+    isStable: deviationMbps < mbps * MAX_STABLE_DEVIATION,
   };
 }
