@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
-import {StatusBar, StyleSheet} from 'react-native';
+import {Platform, StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
@@ -27,7 +27,10 @@ export default function App({services}) {
           <StoreProvider store={store}>
             <I18nextProvider i18n={i18n}>
               <ThemeProvider>
-                <StatusBar barStyle="light-content" />
+                {/* RootViewController.swift sets the style on iOS. */}
+                {Platform.OS === 'android' && (
+                  <StatusBar barStyle="light-content" />
+                )}
                 <ErrorBoundary>
                   <LaunchGate>
                     <WifiDraftProvider>

@@ -1,3 +1,5 @@
+import plist from 'plist';
+
 import {version} from '../../package.json';
 import {MDNS_SERVICE_TYPES} from '../../src/core/lan/mdnsServiceTypes';
 import {LANGUAGES} from '../../src/i18n/languages';
@@ -83,6 +85,20 @@ test('the privacy manifest declares no tracking and no collected data', () => {
     NSPrivacyCollectedDataTypes: [],
     NSPrivacyTracking: false,
   });
+});
+
+test('the privacy manifest covers the APIs that react-native-device-info links', () => {
+  const {NSPrivacyAccessedAPITypes: expectedTypes} = plist.parse(
+    readText('node_modules/react-native-device-info/ios/PrivacyInfo.xcprivacy'),
+  );
+
+  expect(readPlist('PrivacyInfo.xcprivacy').NSPrivacyAccessedAPITypes).toEqual(
+    expect.arrayContaining(expectedTypes),
+  );
+});
+
+test('the root view controller sets the status bar style', () => {
+  expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
 });
 
 test('UIAppFonts registers the icon font', () => {
