@@ -18,7 +18,10 @@ module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/setup.js',
+    '<rootDir>/__tests__/support/setupModal.js',
+  ],
   transform: {'^.+\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,

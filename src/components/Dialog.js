@@ -1,5 +1,4 @@
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
-import Modal from 'react-native-modal';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -7,6 +6,7 @@ import {
 
 import {useTheme} from '../theme/ThemeProvider';
 import {SPACING} from '../theme/tokens';
+import {AppModal} from './AppModal';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
 
@@ -35,7 +35,7 @@ export function Dialog({
   const durationMs = isMotionReduced ? 1 : ANIMATION_DURATION_MS;
 
   return (
-    <Modal
+    <AppModal
       isVisible={isVisible}
       aria-label={title}
       animationIn={isSheet ? 'fadeInUp' : 'fadeIn'}
@@ -47,11 +47,9 @@ export function Dialog({
       backdropOpacity={0.55}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
-      statusBarTranslucent
-      navigationBarTranslucent
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
-      onModalHide={onHidden}
+      onHidden={onHidden}
       style={[
         styles.modal,
         {
@@ -79,7 +77,7 @@ export function Dialog({
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

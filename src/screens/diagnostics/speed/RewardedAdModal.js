@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import Modal from 'react-native-modal';
 
+import {AppModal} from '../../../components/AppModal';
 import {useServices} from '../../../hooks/useServices';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {HouseAd} from './HouseAd';
@@ -44,7 +44,7 @@ export function RewardedAdModal() {
   }
 
   return (
-    <Modal
+    <AppModal
       isVisible={isVisible}
       aria-label={t('speed:ad.label')}
       hasBackdrop={false}
@@ -52,17 +52,15 @@ export function RewardedAdModal() {
       animationOut="fadeOut"
       animationInTiming={fadeMs}
       animationOutTiming={fadeMs}
-      statusBarTranslucent
-      navigationBarTranslucent
       onBackButtonPress={close}
-      onModalHide={reportOutcome}
+      onHidden={reportOutcome}
       style={styles.modal}>
       <HouseAd
         durationSeconds={AD_DURATION_SECONDS}
         remainingSeconds={remainingSeconds}
         onClose={close}
       />
-    </Modal>
+    </AppModal>
   );
 }
 
