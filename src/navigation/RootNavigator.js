@@ -1,7 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 import {useTheme} from '../theme/ThemeProvider';
 import {ROUTES} from './routeNames';
@@ -28,6 +28,8 @@ export function RootNavigator() {
           headerShown: false,
           cardStyle: styles.card,
           animation: isMotionReduced ? 'none' : undefined,
+          // By default the edge swipe is disabled along with the animation.
+          gestureEnabled: Platform.OS === 'ios',
         }}>
         <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
         {Object.entries(STACK_SCREENS).map(([name, loadScreen]) => (

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {AppText} from '../components/AppText';
 import {Icon} from '../components/Icon';
@@ -8,6 +8,12 @@ import {RADIUS, SIZES, SPACING} from '../theme/tokens';
 
 // Four labels must fit side by side on the narrowest phone.
 const MAX_LABEL_SCALE = 1.15;
+
+// iOS has no trait for `tab` or `tablist`. VoiceOver reads the children of a `tabbar` as tabs.
+const TAB_LIST_PROPS = Platform.select({
+  ios: {accessibilityRole: 'tabbar', collapsable: false},
+  default: {role: 'tablist'},
+});
 
 /** Reads each screen's `title`, `icon` and optional `badgeLabel` options. */
 export function TabBar({state, descriptors, navigation, insets}) {
@@ -34,7 +40,7 @@ export function TabBar({state, descriptors, navigation, insets}) {
           paddingBottom: insets.bottom,
         },
       ]}>
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const {title, icon, badgeLabel} = descriptors[route.key].options;
           const isSelected = index === state.index;

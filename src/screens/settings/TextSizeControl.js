@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {StepSlider} from '../../components/StepSlider';
+import {useChangeAnnouncement} from '../../hooks/useChangeAnnouncement';
 import {getTextStyle} from '../../theme/textStyle';
 import {useTheme} from '../../theme/ThemeProvider';
 import {MAX_TEXT_SCALE, RADIUS, SPACING} from '../../theme/tokens';
@@ -22,6 +23,10 @@ export function TextSizeControl({textScale, onChange}) {
   const step = draftStep ?? Math.round(textScale * STEPS_PER_UNIT);
   const scale = step / STEPS_PER_UNIT;
   const sampleScale = Math.min(scale * fontScale, MAX_TEXT_SCALE);
+  const scaleText = t('settings:textSize.value', {
+    percent: Math.round(scale * 100),
+  });
+  useChangeAnnouncement(scaleText);
 
   async function saveStep(nextStep) {
     await onChange(nextStep / STEPS_PER_UNIT);
@@ -30,10 +35,10 @@ export function TextSizeControl({textScale, onChange}) {
 
   return (
     <View>
-      <View accessible aria-live="polite" style={styles.heading}>
+      <View accessible style={styles.heading}>
         <AppText variant="bodyStrong">{t('settings:textSize.title')}</AppText>
         <AppText variant="bodyStrong" color="accent">
-          {t('settings:textSize.value', {percent: Math.round(scale * 100)})}
+          {scaleText}
         </AppText>
       </View>
       <StepSlider

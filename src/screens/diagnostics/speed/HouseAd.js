@@ -35,6 +35,8 @@ export function HouseAd({durationSeconds, remainingSeconds, onClose}) {
 
   return (
     <View
+      // A flattened view would not receive the escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[
         styles.fill,

@@ -19,6 +19,7 @@ import {
   MIN_PASSWORD_LENGTH,
 } from '../../../core/passwords/generator';
 import {validatePassword} from '../../../core/wifi/validation';
+import {useChangeAnnouncement} from '../../../hooks/useChangeAnnouncement';
 import {useSetWifiDraft} from '../../../hooks/useWifiDraft';
 import {ROUTES} from '../../../navigation/routeNames';
 import {SIZES, SPACING} from '../../../theme/tokens';
@@ -38,6 +39,8 @@ export function PasswordGeneratorScreen({navigation}) {
   );
   const {length, setNames, avoidsLookAlikes} = options;
   const isValidForWifi = validatePassword('WPA', password) === null;
+  const lengthText = t('passwords:generator.length', {length});
+  useChangeAnnouncement(lengthText);
 
   function regeneratePassword(optionChanges) {
     const nextOptions = {...options, ...optionChanges};
@@ -95,9 +98,7 @@ export function PasswordGeneratorScreen({navigation}) {
         />
       </Surface>
       <Surface style={styles.card}>
-        <AppText variant="bodyStrong" aria-live="polite">
-          {t('passwords:generator.length', {length})}
-        </AppText>
+        <AppText variant="bodyStrong">{lengthText}</AppText>
         <StepSlider
           value={length}
           min={MIN_PASSWORD_LENGTH}

@@ -1,8 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 
 import {Surface} from '../../../components/Surface';
 import {TextField} from '../../../components/TextField';
 import {getMacInputProps} from '../../devices/macInputProps';
+
+// In regions with a decimal comma, the decimal pad of iOS has no full stop.
+const ADDRESS_KEYBOARD_TYPE = Platform.select({
+  ios: 'numbers-and-punctuation',
+  default: 'decimal-pad',
+});
 
 /** The fields of `form`, the value of `useWakeForm`. */
 export function WakeFields({form, onSubmit}) {
@@ -23,7 +30,7 @@ export function WakeFields({form, onSubmit}) {
       />
       <TextField
         label={t('lanTools:wake.broadcastAddress')}
-        keyboardType="decimal-pad"
+        keyboardType={ADDRESS_KEYBOARD_TYPE}
         {...getProps('broadcastAddress')}
       />
     </Surface>
