@@ -23,8 +23,6 @@ export function useHostField(validate = validateHostInput) {
     return result.errorCode ? null : result;
   }
 
-  const error = errorCode
-    ? t([`common:hostErrors.${errorCode}`, `lookups:inputErrors.${errorCode}`])
-    : null;
+  const error = errorCode ? t(`common:hostErrors.${errorCode}`) : null;
   return {fieldProps: {value, onChangeText, error}, readValue};
 }
