@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
+import {useKeepVisible} from '../hooks/useKeepVisible';
 import {getTextStyle} from '../theme/textStyle';
 import {useTheme} from '../theme/ThemeProvider';
 import {RADIUS, SIZES, SPACING} from '../theme/tokens';
@@ -35,13 +36,14 @@ export function TextField({
 }) {
   const {colors, isDark, isSingleColumn, textScale} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useKeepVisible(error || isFocused);
   // A line height misaligns single-line text on iOS.
   const {lineHeight, ...textStyle} = getTextStyle(variant, textScale);
   // The accent colour is too close to the error colour to mark focus.
   const validBorderColor = isFocused ? colors.text : colors.outline;
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       {label && <AppText variant="bodyStrong">{label}</AppText>}
       <View style={styles.row}>
         <View

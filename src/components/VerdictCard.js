@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useKeepVisible} from '../hooks/useKeepVisible';
 import {useTheme} from '../theme/ThemeProvider';
 import {RADIUS, SPACING, TONES} from '../theme/tokens';
 import {AppText} from './AppText';
@@ -18,10 +19,12 @@ export function VerdictCard({
   const {color, container} = TONES[tone];
   // A card tinted with the accent colour would read as an error.
   const isInformation = tone === 'accent';
+  const cardRef = useKeepVisible(title);
   useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (
     <View
+      ref={cardRef}
       style={[
         styles.card,
         {backgroundColor: colors[isInformation ? 'surface' : container]},

@@ -1,4 +1,3 @@
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -27,15 +26,7 @@ export function PremiumOffer({reason}) {
   const {price, isPriceLoading, failureStatus, retryPrice} = usePrice();
   const purchase = usePurchase();
   const entitlementStatus = useSelector(selectEntitlementStatus);
-  const scrollRef = useRef(null);
   const status = purchase.status ?? failureStatus ?? entitlementStatus;
-
-  // The buttons are pinned, so their result could otherwise appear off screen.
-  useEffect(() => {
-    if (purchase.status) {
-      scrollRef.current.scrollTo({y: 0, animated: false});
-    }
-  }, [purchase.status]);
 
   function getButtonProps(requestName, startRequest) {
     return {
@@ -53,7 +44,6 @@ export function PremiumOffer({reason}) {
   return (
     <Screen
       title={t('premium:title')}
-      scrollRef={scrollRef}
       footer={
         <Button
           icon="workspace-premium"
