@@ -84,6 +84,10 @@ test("ML Kit's upload service is removed", () => {
   });
 });
 
+test('the launch mode keeps a payment sheet open above the activity', () => {
+  expect(manifest.application.activity['android:launchMode']).toBe('singleTop');
+});
+
 test('every referenced resource file exists', () => {
   const xmlPaths = listFiles(ANDROID_SOURCE_DIRECTORY, /\.xml$/);
   // AppCompat provides the resources that start with abc_.

@@ -50,11 +50,12 @@
     android:usesCleartextTraffic="${usesCleartextTraffic}"
     tools:replace="android:allowBackup,android:supportsRtl">
 
+    <!-- With singleTask, returning through the launcher would destroy an open payment sheet. -->
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
       android:exported="true"
-      android:launchMode="singleTask"
+      android:launchMode="singleTop"
       android:windowSoftInputMode="adjustResize">
       <intent-filter>
         <action android:name="android.intent.action.MAIN" />
