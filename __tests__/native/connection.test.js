@@ -143,6 +143,19 @@ describe('subscribe', () => {
     expect(listener).toHaveBeenLastCalledWith({type: 'cellular', wifi: null});
   });
 
+  test('reports a change without an event before getState resolves', async () => {
+    await emitNativeState('cellular');
+    const {listener} = await subscribeListener();
+    setNativeState('cellular', WIFI_DETAILS);
+
+    await connection.getState();
+
+    expect(listener).toHaveBeenLastCalledWith({
+      type: 'cellular',
+      wifi: EXPECTED_WIFI,
+    });
+  });
+
   test('drops a state that resolves after a newer one', async () => {
     getGatewayIPAddress.mockReturnValue(new Promise(() => {}));
     const {listener} = await subscribeListener();

@@ -35,7 +35,7 @@ async function getWifiDetails() {
 }
 
 /** `type` describes the default route, which can be cellular or a VPN while Wi-Fi has an address. */
-async function getState() {
+async function readState() {
   const [defaultState, wifi] = await Promise.all([
     waitForValue(NetInfo.fetch()),
     getWifiDetails(),
@@ -44,12 +44,21 @@ async function getState() {
   return {type: CONNECTION_TYPES.includes(type) ? type : 'other', wifi};
 }
 
+/**
+ * Also updates the subscribers: Android reports only changes of the default network,
+ * so joining or leaving a Wi-Fi network without internet sends no event.
+ */
+async function getState() {
+  await waitForValue(NetInfo.refresh());
+  return readState();
+}
+
 function subscribe(listener) {
   let isSubscribed = true;
   let latestRequest = null;
   // NetInfo also calls a new listener with the current state.
   const unsubscribe = NetInfo.addEventListener(async () => {
-    const request = getState();
+    const request = readState();
     latestRequest = request;
     const state = await request;
     if (isSubscribed && request === latestRequest) {
