@@ -55,6 +55,16 @@ test('Wi-Fi loss that the first router probes miss is still attributed to Wi-Fi'
   expect(cause).toBe('wifi');
 });
 
+test('a resolver that fails only once is not reported as down', async () => {
+  const net = createScenarioNet('dnsDown');
+
+  const {cause} = await runDiagnosis(net, {
+    onProgress: ({step}) => step === 'confirmation' && net.setOutcome('normal'),
+  });
+
+  expect(cause).toBe('none');
+});
+
 test('progress names each step with the stages finished before it', async () => {
   const reports = [];
 

@@ -84,6 +84,15 @@ async function confirmProbeStages(net, {stages, signal}) {
   return {router, internet};
 }
 
+/** Packet loss can time out most lookups by chance, so a resolver must fail twice. */
+async function confirmDnsStage(net, {stages, signal}) {
+  if (stages.dns.state !== 'noAnswer') {
+    return stages.dns;
+  }
+  const {medianMs} = await timeSystemResolver(net, {signal});
+  return gradeDns(medianMs, stages.internet);
+}
+
 /**
  * Resolves `{cause, stages}`. `stages` maps each of `STAGE_IDS` to its `grade`,
  * `state` and figures. `onProgress({step, stages})` fires before each step with the
@@ -126,7 +135,11 @@ export async function diagnoseSlowNetwork(
     Object.values(stages).some(stage => hasFault(stage) || stage.lossPct > 0);
   if (needsConfirmation) {
     reportStep('confirmation');
-    const {router, internet} = await confirmProbeStages(net, {stages, signal});
+    const [{router, internet}, dns] = await Promise.all([
+      confirmProbeStages(net, {stages, signal}),
+      confirmDnsStage(net, {stages, signal}),
+    ]);
+    stages.dns = dns;
     stages.internet = internet;
     stages.router = isRouterLimitingProbes(router, internet)
       ? createSkippedStage('routerSilent')
