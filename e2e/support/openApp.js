@@ -7,6 +7,7 @@ const PORTRAIT = {
   insets: {top: 44, bottom: 24},
 };
 const ACTION_TIMEOUT_MS = 60000;
+const BUILD_TIMEOUT_MS = 600000;
 
 function createTranslator(language) {
   const i18n = createInstance();
@@ -54,6 +55,7 @@ function createDriver(page, t) {
 /**
  * Opens a fresh install of the preview at `url`. `samples` and `outcomes` set up
  * the stand-ins. With `hasFakeClock`, `page.clock.runFor` advances the timers.
+ * `isProduction` loads the bundle without React's development checks.
  */
 async function openApp(
   browser,
@@ -66,6 +68,7 @@ async function openApp(
     textScale,
     layout = PORTRAIT,
     hasFakeClock = false,
+    isProduction = false,
   } = {},
 ) {
   const page = await browser.newPage({
@@ -89,6 +92,15 @@ async function openApp(
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: layout.insets,
   });
+  if (isProduction) {
+    // The first request builds the bundle.
+    page.setDefaultNavigationTimeout(BUILD_TIMEOUT_MS);
+    await page.route(/\.bundle\?/, route =>
+      route.continue({
+        url: route.request().url().replace('dev=true', 'dev=false'),
+      }),
+    );
+  }
   if (hasFakeClock) {
     await page.clock.install();
   }

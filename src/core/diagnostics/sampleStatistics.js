@@ -1,15 +1,9 @@
+import {getMean} from '../statistics';
+
 // The kernel resends a lost SYN after 1 s, which is inside the probe timeout.
 // A probe this far above the run's minimum was therefore lost, not delayed.
 const MIN_RETRANSMISSION_DELAY_MS = 950;
 const MAX_RETRANSMISSION_DELAY_MS = 1150;
-
-/** Returns the arithmetic mean of `values`, or `null` if there are none. */
-export function getMean(values) {
-  if (values.length === 0) {
-    return null;
-  }
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
 
 function getAnsweredRtts(samples) {
   return samples.map(({rttMs}) => rttMs).filter(rttMs => rttMs !== null);

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import {getMean} from './sampleStatistics';
+import {getMean} from '../statistics';
 
 const MAX_SPEED_RUN_COUNT = 500;
 // Crossing time zones can bring back a date up to two days earlier.

@@ -1,20 +1,8 @@
 import {sleepFor} from '../cancellation';
+import {getMedian} from '../statistics';
 
 // Keeps a series below the 20 queries a second that AdGuard Home allows by default.
 const LOOKUP_INTERVAL_MS = 100;
-
-function getMedian(values) {
-  if (values.length === 0) {
-    return null;
-  }
-  const sortedValues = [...values].sort((first, second) => first - second);
-  const middleIndex = (values.length - 1) / 2;
-  return (
-    (sortedValues[Math.floor(middleIndex)] +
-      sortedValues[Math.ceil(middleIndex)]) /
-    2
-  );
-}
 
 /** Returns a name under `domain` that no cache holds, so a resolver has to ask upstream. */
 export function createUncachedName(domain) {
