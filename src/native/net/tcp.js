@@ -28,13 +28,9 @@ function runOnSocket({host, port, timeoutMs, signal}, wifi, addListeners) {
 export async function probeTcp(request, wifi) {
   try {
     return await runOnSocket(request, wifi, (socket, resolve, reject) => {
-      const startTime = performance.now();
       // Our patch times the connect natively, so rendering cannot lengthen it.
       const resolveStatus = status =>
-        resolve({
-          status,
-          rttMs: socket.connectDuration ?? performance.now() - startTime,
-        });
+        resolve({status, rttMs: socket.connectDuration});
       socket.on('connect', () => resolveStatus('open'));
       socket.on('error', ({message}) => {
         const error = createSocketError(message);
