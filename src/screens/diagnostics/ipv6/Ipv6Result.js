@@ -6,7 +6,7 @@ import {DetailRow} from '../../../components/DetailRow';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {VerdictCard} from '../../../components/VerdictCard';
-import {insertColonBreaks} from '../../tools/lookupParts/insertColonBreaks';
+import {insertColonBreaks} from '../../../core/insertColonBreaks';
 import {AdviceList} from '../AdviceList';
 import {FamilyCard} from './FamilyCard';
 import {describeChecks, describeFamilies} from './ipv6Text';

@@ -5,9 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
 import {CopyIconButton} from '../../../components/CopyIconButton';
+import {insertColonBreaks} from '../../../core/insertColonBreaks';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {RADIUS, SPACING} from '../../../theme/tokens';
-import {insertColonBreaks} from './insertColonBreaks';
 
 const PREVIEW_LINE_COUNT = 6;
 const PREVIEW_LENGTH = 240;

@@ -5,10 +5,10 @@ import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {CopyButton} from '../../../components/CopyButton';
 import {Surface} from '../../../components/Surface';
+import {insertColonBreaks} from '../../../core/insertColonBreaks';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {SPACING} from '../../../theme/tokens';
 import {DetailSections} from '../lookupParts/DetailSections';
-import {insertColonBreaks} from '../lookupParts/insertColonBreaks';
 
 // The largest scale at which an IPv4 address fits on one line of a narrow phone.
 const MAX_ADDRESS_SCALE = 1.1;
