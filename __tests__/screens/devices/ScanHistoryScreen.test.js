@@ -93,5 +93,5 @@ test('after a lapse of Premium every scan stays listed', async () => {
   await renderHistory({samples: ['fiveScans']});
 
   expect(screen.getAllByRole('button', {name: /12 devices/})).toHaveLength(5);
-  expect(screen.getByText(/^Premium is off/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Premium is not active/)).toBeOnTheScreen();
 });

@@ -48,7 +48,7 @@ describe('the offer', () => {
       'Wi-Fi sharing stays free for everyone.',
       'Unlimited saved networks',
       'Unlimited speed tests, no ads',
-      'Your own device names',
+      'Nicknames for your devices',
       'The last 50 scans instead of 3',
       'Five styles, including gradients',
       'Priority access to what comes next',
