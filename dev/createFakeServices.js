@@ -11,6 +11,7 @@ import {
   createFakePermissions,
   createFakePrinter,
   createFakeShareSheet,
+  createFakeWakeLock,
 } from './fakeDevice';
 import {createFakeNet} from './fakeNet';
 import {createFakeKeychain, createFakeKeyValueStore} from './fakeStorage';
@@ -47,6 +48,7 @@ export function createFakeServices({
     permissions: createFakePermissions(),
     printer: createFakePrinter(),
     shareSheet: createFakeShareSheet(),
+    wakeLock: createFakeWakeLock(),
   };
   for (const [serviceName, outcome] of Object.entries(outcomes)) {
     services[serviceName].setOutcome(outcome);

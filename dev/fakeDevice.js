@@ -1,4 +1,5 @@
 // Stand-ins for small device services. Each records its calls for tests.
+import {createWakeLock} from '../src/core/wakeLock';
 import {createOutcomeSwitch} from './outcomeSwitch';
 
 const CAMERA_STATUSES = {
@@ -63,6 +64,14 @@ export function createFakeBrightness() {
     },
   };
   return brightness;
+}
+
+export function createFakeWakeLock() {
+  let isHeld = false;
+  const wakeLock = createWakeLock(isEnabled => {
+    isHeld = isEnabled;
+  });
+  return {...wakeLock, isHeld: () => isHeld};
 }
 
 export function createFakePrinter() {

@@ -9,10 +9,16 @@ const nativeDevice = {
   copySensitiveText: jest.fn(),
   printHtml: jest.fn(),
   setBrightnessBoost: jest.fn(),
+  setKeepAwake: jest.fn(),
 };
 NativeModules.RNCClipboard = nativeClipboard;
 NativeModules.PorchlightDevice = nativeDevice;
-const {brightness, clipboard, printer} = require('../../src/native/device');
+const {
+  brightness,
+  clipboard,
+  printer,
+  wakeLock,
+} = require('../../src/native/device');
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -37,6 +43,13 @@ test.each([true, false])(
     expect(nativeDevice.setBrightnessBoost).toHaveBeenCalledWith(isBoosted);
   },
 );
+
+test('the wake lock sets the native flag and then clears it', () => {
+  const releaseWakeLock = wakeLock.acquire();
+  releaseWakeLock();
+
+  expect(nativeDevice.setKeepAwake.mock.calls).toEqual([[true], [false]]);
+});
 
 test('printHtml passes the page and then the job name', async () => {
   await printer.printHtml({html: '<p>Guest</p>', jobName: 'Wi-Fi code'});

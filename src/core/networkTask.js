@@ -71,6 +71,8 @@ export async function runNetworkTask(services, {scope, signal}, run) {
   const connection = await services.connection.getState();
   assertNotAborted(signal);
   const hasLanAccess = await checkScope(services, scope, connection);
+  // The screen timeout would suspend the app, and can be shorter than the task.
+  const releaseWakeLock = services.wakeLock.acquire();
   return runWithChildSignal(signal, childSignal =>
     runCancellable({signal}, (resolve, reject) => {
       run({
@@ -81,5 +83,5 @@ export async function runNetworkTask(services, {scope, signal}, run) {
       }).then(resolve, reject);
       return subscribeToInterruptions(services, connection, reject);
     }),
-  );
+  ).finally(releaseWakeLock);
 }

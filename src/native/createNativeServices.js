@@ -6,7 +6,7 @@ import {createAppUpdate} from './appUpdate';
 import {createBilling} from './billing';
 import {CameraView} from './camera/CameraView';
 import {createConnection} from './connection';
-import {brightness, clipboard, printer} from './device';
+import {brightness, clipboard, printer, wakeLock} from './device';
 import {createHouseAds} from './houseAds';
 import {keychain} from './keychain';
 import {locale} from './locale';
@@ -36,5 +36,6 @@ export function createNativeServices() {
     permissions: createPermissions({appState}),
     printer,
     shareSheet,
+    wakeLock,
   };
 }

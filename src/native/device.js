@@ -2,6 +2,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {NativeModules} from 'react-native';
 
+import {createWakeLock} from '../core/wakeLock';
+
 export const brightness = {
   setBoosted(isBoosted) {
     NativeModules.PorchlightDevice.setBrightnessBoost(isBoosted);
@@ -19,3 +21,7 @@ export const printer = {
   printHtml: ({html, jobName}) =>
     NativeModules.PorchlightDevice.printHtml(html, jobName),
 };
+
+export const wakeLock = createWakeLock(isEnabled =>
+  NativeModules.PorchlightDevice.setKeepAwake(isEnabled),
+);

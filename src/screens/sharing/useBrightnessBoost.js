@@ -6,7 +6,7 @@ import {useServices} from '../../hooks/useServices';
 
 /** Keeps the screen bright and awake while `isEnabled` and this screen is in the foreground. */
 export function useBrightnessBoost(isEnabled) {
-  const {brightness} = useServices();
+  const {brightness, wakeLock} = useServices();
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const shouldBoost = isEnabled && isFocused && isAppActive;
@@ -14,7 +14,11 @@ export function useBrightnessBoost(isEnabled) {
   useEffect(() => {
     if (shouldBoost) {
       brightness.setBoosted(true);
-      return () => brightness.setBoosted(false);
+      const releaseWakeLock = wakeLock.acquire();
+      return () => {
+        brightness.setBoosted(false);
+        releaseWakeLock();
+      };
     }
-  }, [brightness, shouldBoost]);
+  }, [brightness, wakeLock, shouldBoost]);
 }
