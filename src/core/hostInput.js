@@ -3,13 +3,16 @@ import {toASCII} from 'punycode/';
 
 import {normalizeTypedText} from './textInput';
 
-const MAX_INPUT_LENGTH = 2048;
+export const MAX_INPUT_LENGTH = 2048;
 const MAX_HOST_LENGTH = 253;
 const MAX_PORT = 65535;
 
 const URL_PATTERN = /^([a-z][a-z0-9+.-]*:\/\/|\/\/)?([^/\\?#]*)([^#]*)/i;
+const SCHEME_WITHOUT_COLON_PATTERN = /^https?\/\//i;
 const AUTHORITY_PATTERN = /^(?:\[([^\]:]*:[^\]]*)\]|([^:]*))(?::(.*))?$/;
-const HOST_CHARACTERS = /^[\p{L}\p{M}\p{N}._·・-]+$/u;
+// A Japanese keyboard's hyphen key types U+30FC or U+2212. Beside kana, U+30FC is a letter.
+const TYPED_HYPHEN_PATTERN = /([a-z\d])[\u2010\u2212\u30fc](?=[a-z\d])/gi;
+const HOST_TEXT_PATTERN = /^[\p{L}\p{M}\p{N}._·・-]+$/u;
 const LABEL_PATTERN = /^(?!-)[a-z0-9_-]{0,62}[a-z0-9_]$/;
 
 function splitAuthority(authority) {
@@ -33,7 +36,7 @@ function validateHost(hostText) {
   if (ipaddr.IPv6.isValid(hostText)) {
     return {host: ipaddr.IPv6.parse(hostText).toString()};
   }
-  if (!HOST_CHARACTERS.test(hostText)) {
+  if (!HOST_TEXT_PATTERN.test(hostText)) {
     return {errorCode: hostText === '' ? 'invalidName' : 'invalidCharacter'};
   }
   const host = toASCII(hostText.toLowerCase().replace(/\.$/, ''));
@@ -73,13 +76,15 @@ export function validateHostInput(text) {
     return {errorCode: 'emailAddress'};
   }
   const {hostText, portText} = splitAuthority(authority.split('@').at(-1));
-  if (portText === '') {
+  if (portText === '' || SCHEME_WITHOUT_COLON_PATTERN.test(normalizedText)) {
     return {errorCode: 'invalidName'};
   }
   if (portText !== undefined && !isValidPort(portText)) {
     return {errorCode: 'invalidPort'};
   }
-  const {host, errorCode} = validateHost(hostText);
+  const {host, errorCode} = validateHost(
+    hostText.replace(TYPED_HYPHEN_PATTERN, '$1-'),
+  );
   if (errorCode) {
     return {errorCode};
   }

@@ -1,5 +1,6 @@
 import {
   validateMailDomainInput,
+  validateMailFieldInput,
   validateRegistrableDomainInput,
   validateUrlInput,
 } from '../../../src/core/lookups/lookupInput';
@@ -7,6 +8,8 @@ import {
 test.each([
   'user+tag@Mail.Example.org',
   'mailto:user@mail.example.org?subject=Hello',
+  'mailto:user@mail.example.org?cc=other@example.com',
+  'mail.example.org?login=user@example.com',
   'Help Desk <help@mail.example.org>',
   'ｕｓｅｒ＠ｍａｉｌ．ｅｘａｍｐｌｅ．ｏｒｇ',
   'https://mail.example.org/@user',
@@ -21,6 +24,20 @@ test.each([
   ['192.0.2.1', 'ipAddress'],
 ])('validateMailDomainInput refuses %s as %s', (text, errorCode) => {
   expect(validateMailDomainInput(text)).toEqual({errorCode});
+});
+
+test.each([
+  ['https://www.example.org/', 'example.org'],
+  ['user@www.example.org', 'www.example.org'],
+  ['www.org', 'www.org'],
+])('validateMailFieldInput reads %s as %s', (text, domain) => {
+  expect(validateMailFieldInput(text)).toEqual({domain});
+});
+
+test('validateMailFieldInput refuses an oversized email address', () => {
+  expect(validateMailFieldInput(`${'a'.repeat(100000)}@example.org`)).toEqual({
+    errorCode: 'tooLong',
+  });
 });
 
 test.each([
@@ -42,10 +59,16 @@ test.each([
   ['http://example.com:80', 'https://example.com/'],
   ['Example.com:8443/Path?q=A#top', 'https://example.com:8443/Path?q=A'],
   ['example.com?q=1', 'https://example.com/?q=1'],
-  ['example.com/a b/%20/100%/é', 'https://example.com/a%20b/%20/100%25/%C3%A9'],
+  ['example.com/%20/100%/é', 'https://example.com/%20/100%25/%C3%A9'],
   ['[2001:db8::1]', 'https://[2001:db8::1]/'],
 ])('validateUrlInput turns %s into %s', (text, url) => {
   expect(validateUrlInput(text)).toEqual({url});
+});
+
+test('validateUrlInput refuses words pasted after a link', () => {
+  expect(validateUrlInput('https://example.com/ is this safe?')).toEqual({
+    errorCode: 'containsSpace',
+  });
 });
 
 test('validateUrlInput refuses half of a surrogate pair', () => {

@@ -3,12 +3,12 @@ import ipaddr from 'ipaddr.js';
 import {getDomain} from 'tldts';
 
 import {CodedError} from '../errors';
-import {validateHostInput} from '../hostInput';
+import {MAX_INPUT_LENGTH, validateHostInput} from '../hostInput';
 import {normalizeTypedText} from '../textInput';
 
 const DEFAULT_WEB_PORTS = [null, 80, 443];
-// Matches `user@host`, `mailto:user@host` and `Display Name <user@host>`.
-const EMAIL_ADDRESS_PATTERN = /^(?:[^<]*<)?[^\s@/<]*@([^@>]*)>?$/;
+// Matches `user@host`, `mailto:user@host?query` and `Display Name <user@host>`.
+const EMAIL_ADDRESS_PATTERN = /^(?:[^<]*<)?[^\s@/?<]*@([^@>?]*)(?:>|\?.*)?$/;
 const UNSAFE_PATH_CHARACTERS = /[^\w\-.~!$&'()*+,;=:@/?%]+|%(?![\da-f]{2})/gi;
 // `encodeURIComponent` throws on a lone surrogate.
 const WELL_FORMED_TEXT_PATTERN =
@@ -35,20 +35,28 @@ export function validateRegistrableDomainInput(text) {
   return domain ? {domain} : {errorCode: 'incompleteDomain'};
 }
 
+/** Returns the part after the `@` if `text` is an email address, or `undefined`. */
+function readEmailHost(text) {
+  return text.length > MAX_INPUT_LENGTH
+    ? undefined
+    : EMAIL_ADDRESS_PATTERN.exec(normalizeTypedText(text))?.[1];
+}
+
 /** Returns the `{domain}` of a typed host or email address. */
 export function validateMailDomainInput(text) {
-  const hostText = EMAIL_ADDRESS_PATTERN.exec(normalizeTypedText(text))?.[1];
-  return hostText === ''
+  const emailHost = readEmailHost(text);
+  return emailHost === ''
     ? {errorCode: 'incompleteDomain'}
-    : validateDomainInput(hostText ?? text);
+    : validateDomainInput(emailHost ?? text);
 }
 
 /** Also drops the `www.` of a typed website, whose mail records are on the parent domain. */
 export function validateMailFieldInput(text) {
-  const {domain, errorCode} = validateMailDomainInput(text);
-  return errorCode
-    ? {errorCode}
-    : {domain: domain.replace(/^www\.(?=.+\.)/, '')};
+  const result = validateMailDomainInput(text);
+  if (result.errorCode || readEmailHost(text)) {
+    return result;
+  }
+  return {domain: result.domain.replace(/^www\.(?=.+\.)/, '')};
 }
 
 /** Returns an HTTPS `{url}` whatever scheme was typed, since release builds block cleartext. */
@@ -56,6 +64,10 @@ export function validateUrlInput(text) {
   const {host, port, path, errorCode} = validateHostInput(text);
   if (errorCode) {
     return {errorCode};
+  }
+  // Words pasted after a link must not be sent to the site as part of its path.
+  if (/\s/.test(path)) {
+    return {errorCode: 'containsSpace'};
   }
   if (!WELL_FORMED_TEXT_PATTERN.test(path)) {
     return {errorCode: 'invalidCharacter'};
