@@ -21,6 +21,7 @@ test.each([
   ['one quoted string', '"v=spf1 -all"', 'v=spf1 -all'],
   ['strings split inside a word', '"v=spf1 -a" "ll"', 'v=spf1 -all'],
   ['strings with no space between', '"v=spf1 ""-all"', 'v=spf1 -all'],
+  ['an unterminated string', '"v=spf1 -all', 'v=spf1 -all'],
   ['unquoted text', 'say "hi" \\059', 'say "hi" \\059'],
   ['escaped characters', '"a\\"b\\\\065"', 'a"b\\065'],
   ['decimal bytes', '"caf\\195\\169\\059"', 'café;'],

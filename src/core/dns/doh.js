@@ -10,6 +10,8 @@ export const RECORD_TYPE_CODES = {A: 1, MX: 15, TXT: 16, AAAA: 28};
 const MAX_RESPONSE_BYTES = 256 * 1024;
 const STATUS_NO_ERROR = 0;
 const STATUS_NXDOMAIN = 3;
+// The closing quote is optional so that unterminated data takes linear time.
+const QUOTED_STRING_PATTERN = /"((?:[^"\\]|\\.)*)"?/g;
 
 const responseSchema = v.object({
   Status: v.number(),
@@ -32,7 +34,7 @@ function decodeTxtData(data) {
   if (!data.startsWith('"')) {
     return data;
   }
-  return [...data.matchAll(/"((?:[^"\\]|\\.)*)"/g)]
+  return [...data.matchAll(QUOTED_STRING_PATTERN)]
     .map(([, text]) => unescapeCharacterString(text))
     .join('');
 }

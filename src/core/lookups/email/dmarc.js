@@ -1,27 +1,32 @@
-// DMARC policy discovery and evaluation, RFC 9989.
+// DMARC policy discovery and evaluation: the tree walk of RFC 9989, which here ends
+// at the registrable domain.
 import {getDomain} from 'tldts';
 
-const PRESENT_POINTS = 20;
-const ENFORCING_POINTS = 10;
+const POINTS_BY_POLICY = {none: 20, quarantine: 30, reject: 30};
 const MAX_PARENT_COUNT = 7;
 
 const VERSION_PATTERN = /^[vV]\s*=\s*DMARC1\s*(;|$)/;
-const POLICIES = ['none', 'quarantine', 'reject'];
+const POLICIES = Object.keys(POINTS_BY_POLICY);
 
-function parseTags(text) {
-  return Object.fromEntries(
-    text
-      .toLowerCase()
-      .split(';')
-      .map(tag => tag.split('=').map(part => part.trim())),
+function parseDmarcRecord(text) {
+  const entries = text
+    .toLowerCase()
+    .split(';')
+    .filter(tag => tag.trim() !== '')
+    .map(tag => tag.split('=').map(part => part.trim()));
+  const tags = Object.fromEntries(entries);
+  const hasRepeatedTag = Object.keys(tags).length < entries.length;
+  const hasUnknownPolicy = [tags.p, tags.sp, tags.np].some(
+    policy => policy !== undefined && !POLICIES.includes(policy),
   );
+  return {text, tags, hasSyntaxError: hasRepeatedTag || hasUnknownPolicy};
 }
 
 async function queryDmarcRecords(queryTxt, domain) {
   const texts = await queryTxt(`_dmarc.${domain}`);
   return texts
     .filter(text => VERSION_PATTERN.test(text))
-    .map(text => ({domain, text, tags: parseTags(text)}));
+    .map(text => ({domain, ...parseDmarcRecord(text)}));
 }
 
 /** Returns the parents of `domain`, nearest first, ending at its registrable domain. */
@@ -68,28 +73,24 @@ function getPolicy(tags, {isInherited, domainExists}) {
   return overrides.find(policy => POLICIES.includes(policy)) ?? tags.p;
 }
 
-function scoreRecord({tags}, {isInherited, domainExists}) {
-  const policy = getPolicy(tags, {isInherited, domainExists});
+function getFinding({tags, hasSyntaxError}, {policy, isInherited}) {
   if (policy === null) {
-    return {finding: 'invalid', points: 0};
+    return 'invalid';
+  }
+  if (hasSyntaxError) {
+    return 'syntaxError';
   }
   if (policy === 'none') {
-    const isSubdomainPolicy = isInherited && tags.sp === 'none';
-    return {
-      finding: isSubdomainPolicy ? 'subdomainMonitorOnly' : 'monitorOnly',
-      points: PRESENT_POINTS,
-    };
+    return isInherited && tags.sp === 'none'
+      ? 'subdomainMonitorOnly'
+      : 'monitorOnly';
   }
-  const isPartial = tags.t === 'y' || parseInt(tags.pct, 10) < 100;
-  return {
-    finding: isPartial ? 'partial' : 'valid',
-    points: PRESENT_POINTS + ENFORCING_POINTS,
-  };
+  return tags.t === 'y' || parseInt(tags.pct, 10) < 100 ? 'partial' : 'valid';
 }
 
 /** Scores the result of `findDmarcRecord`. */
 export function evaluateDmarc({record, duplicates}, {domain, domainExists}) {
-  const part = {id: 'dmarc', maxPoints: PRESENT_POINTS + ENFORCING_POINTS};
+  const part = {id: 'dmarc', maxPoints: POINTS_BY_POLICY.reject};
   if (!record) {
     return {
       ...part,
@@ -100,9 +101,14 @@ export function evaluateDmarc({record, duplicates}, {domain, domainExists}) {
     };
   }
   const isInherited = record.domain !== domain;
+  const policy = getPolicy(record.tags, {isInherited, domainExists});
   return {
     ...part,
-    ...scoreRecord(record, {isInherited, domainExists}),
+    finding:
+      duplicates.length > 0
+        ? 'duplicate'
+        : getFinding(record, {policy, isInherited}),
+    points: POINTS_BY_POLICY[policy] ?? 0,
     records: [record.text],
     sourceDomain: isInherited ? record.domain : null,
   };

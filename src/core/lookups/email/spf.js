@@ -1,4 +1,6 @@
 // Sender Policy Framework, RFC 7208.
+import ipaddr from 'ipaddr.js';
+
 const PRESENT_POINTS = 30;
 const STRICT_POINTS = 10;
 const MAX_LOOKUP_COUNT = 10;
@@ -8,14 +10,24 @@ const ALL_PATTERN = /^[+?~-]?all$/;
 const INCLUDE_PATTERN = /^[+?~-]?include:(.+)$/;
 const REDIRECT_PATTERN = /^redirect=(.+)$/;
 const LOOKUP_MECHANISM_PATTERN = /^[+?~-]?(include|a|mx|ptr|exists)([:/]|$)/;
-const VALID_TERM_PATTERNS = [
+const IP_MECHANISM_PATTERN = /^[+?~-]?ip([46]):([\da-f:.]+)(?:\/(\d+))?$/;
+const OTHER_TERM_PATTERNS = [
   ALL_PATTERN,
   /^[+?~-]?(include|exists):.+$/,
   /^[+?~-]?(a|mx|ptr)([:/].+)?$/,
-  /^[+?~-]?ip4:\d{1,3}(\.\d{1,3}){3}(\/\d{1,2})?$/,
-  /^[+?~-]?ip6:[\da-f:.]+(\/\d{1,3})?$/,
   /^[a-z][\w.-]*=.*$/,
 ];
+
+function isValidTerm(term) {
+  const ipMatch = IP_MECHANISM_PATTERN.exec(term);
+  if (!ipMatch) {
+    return OTHER_TERM_PATTERNS.some(pattern => pattern.test(term));
+  }
+  const [, ipVersion, address, prefixLength = 0] = ipMatch;
+  return ipVersion === '4'
+    ? ipaddr.IPv4.isValidFourPartDecimal(address) && Number(prefixLength) <= 32
+    : ipaddr.IPv6.isValid(address) && Number(prefixLength) <= 128;
+}
 
 function findTargets(terms, pattern) {
   return terms.flatMap(term => pattern.exec(term)?.[1] ?? []);
@@ -31,8 +43,8 @@ function parseSpfRecord(text) {
   const allIndex = terms.findIndex(term => ALL_PATTERN.test(term));
   // A receiver stops at the first `all`, and then ignores `redirect` too.
   const activeTerms = allIndex === -1 ? terms : terms.slice(0, allIndex);
-  const [redirectTarget] =
-    allIndex === -1 ? findTargets(terms, REDIRECT_PATTERN) : [];
+  const redirectTargets = findTargets(terms, REDIRECT_PATTERN);
+  const redirectTarget = allIndex === -1 ? redirectTargets[0] : undefined;
   const lookupMechanisms = activeTerms.filter(term =>
     LOOKUP_MECHANISM_PATTERN.test(term),
   );
@@ -42,9 +54,7 @@ function parseSpfRecord(text) {
     redirectTarget,
     includeTargets: findTargets(activeTerms, INCLUDE_PATTERN),
     lookupCount: lookupMechanisms.length + (redirectTarget ? 1 : 0),
-    hasSyntaxError: terms.some(
-      term => !VALID_TERM_PATTERNS.some(pattern => pattern.test(term)),
-    ),
+    hasSyntaxError: redirectTargets.length > 1 || !terms.every(isValidTerm),
   };
 }
 
@@ -69,30 +79,34 @@ async function followRedirects(queryTxt, firstRecord) {
   return chain;
 }
 
-/** Counts the lookups of `records` and their includes, until the count passes the limit. */
-async function countLookups(queryTxt, records, previousCount = 0) {
+/** Follows the includes of `records`. Resolves `tooManyLookups`, `brokenInclude` or `null`. */
+async function findLookupError(queryTxt, records, previousCount = 0) {
+  if (records.length === 0) {
+    return null;
+  }
   const lookupCount = records.reduce(
     (total, record) => total + record.lookupCount,
     previousCount,
   );
-  if (records.length === 0 || lookupCount > MAX_LOOKUP_COUNT) {
-    return lookupCount;
+  if (lookupCount > MAX_LOOKUP_COUNT) {
+    return 'tooManyLookups';
   }
-  const includedRecords = await Promise.all(
-    records
-      .flatMap(record => record.includeTargets)
-      .filter(target => !hasMacro(target))
-      // Includes earn no points, so a failed query only leaves the count lower.
-      .map(target => querySpfRecords(queryTxt, target).catch(() => [])),
-  );
-  return countLookups(queryTxt, includedRecords.flat(), lookupCount);
+  const queries = records
+    .flatMap(record => record.includeTargets)
+    .filter(target => !hasMacro(target))
+    // Includes earn no points, so one whose query fails is skipped.
+    .map(target => querySpfRecords(queryTxt, target).catch(() => null));
+  const answers = (await Promise.all(queries)).filter(Boolean);
+  return answers.every(answer => answer.length === 1)
+    ? findLookupError(queryTxt, answers.flat(), lookupCount)
+    : 'brokenInclude';
 }
 
 function isStrict({allTerm}) {
   return allTerm === '-all' || allTerm === '~all';
 }
 
-function getFinding(chain, lookupCount) {
+function getFinding(chain, lookupError) {
   const finalRecord = chain.at(-1);
   if (finalRecord.redirectTarget) {
     return hasMacro(finalRecord.redirectTarget)
@@ -102,10 +116,7 @@ function getFinding(chain, lookupCount) {
   if (chain.some(record => record.hasSyntaxError)) {
     return 'syntaxError';
   }
-  if (lookupCount > MAX_LOOKUP_COUNT) {
-    return 'tooManyLookups';
-  }
-  return isStrict(finalRecord) ? 'valid' : 'permissive';
+  return lookupError ?? (isStrict(finalRecord) ? 'valid' : 'permissive');
 }
 
 function createPart({finding, records, points = 0, sourceDomain = null}) {
@@ -128,7 +139,7 @@ export async function checkSpf(queryTxt, domain) {
   }
   const chain = await followRedirects(queryTxt, records[0]);
   return createPart({
-    finding: getFinding(chain, await countLookups(queryTxt, chain)),
+    finding: getFinding(chain, await findLookupError(queryTxt, chain)),
     records: chain,
     points: PRESENT_POINTS + (isStrict(chain.at(-1)) ? STRICT_POINTS : 0),
     sourceDomain: chain.at(-2)?.redirectTarget,
