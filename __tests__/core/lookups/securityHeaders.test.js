@@ -57,6 +57,8 @@ describe.each([
       ["default-src 'self'; script-src 'unsafe-inline'", 'unsafeScripts', 17],
       ["script-src https:; script-src 'self'", 'unsafeScripts', 17],
       ["script-src 'self' 'unsafe-eval'", 'unsafeScripts', 17],
+      ["script-src 'self'; script-src-elem *", 'unsafeScripts', 17],
+      ['script-src https://*:*', 'unsafeScripts', 17],
       ['upgrade-insecure-requests', 'unsafeScripts', 17],
       ["default-src: 'self'", 'invalid', 0],
       ['', 'invalid', 0],
@@ -92,7 +94,9 @@ describe.each([
     [
       ['camera=(),usb=(self "https://*.example.org/a,b")', 'valid', 17],
       ['fullscreen=*, camera=self;report-to=main', 'valid', 17],
+      ['camera=(), sync-xhr=?0', 'valid', 17],
       ['camera=*', 'allowsAllOrigins', 17],
+      ['camera=(), camera=*', 'allowsAllOrigins', 17],
       ["camera 'none'", 'invalid', 0],
       ['camera=(); usb=()', 'invalid', 0],
       ['none', 'invalid', 0],

@@ -6,6 +6,7 @@ import {requireValidInput, validateUrlInput} from './lookupInput';
 // A page behind a login still carries the site's own headers.
 const RESTRICTED_STATUS_CODES = [401, 403];
 
+/** Returns an absolute `url` unchanged, and reads any other as typed text. */
 function getAbsoluteUrl(url) {
   return /^https?:\/\//.test(url)
     ? url

@@ -1,7 +1,7 @@
 const DIRECTIVE_NAME_PATTERN =
   /^((default|script|style|img|font|connect|media|object|frame|child|worker|manifest)-src|(script|style)-src-(elem|attr)|base-uri|sandbox|form-action|frame-ancestors|upgrade-insecure-requests|block-all-mixed-content|require-trusted-types-for|trusted-types)$/;
 const NONCE_OR_HASH_PATTERN = /^'(nonce|sha256|sha384|sha512)-/;
-const BROAD_SOURCE_PATTERN = /^(\*|data:|https?:(\/\/\*)?)$/;
+const BROAD_SOURCE_PATTERN = /^(\*|data:|https?:(\/\/\*(:\*)?)?)$/;
 
 function parsePolicy(policyText) {
   const sourcesByDirective = new Map();
@@ -24,8 +24,7 @@ export function parsePolicies(value) {
     .filter(policy => policy.size > 0);
 }
 
-export function restrictsScripts(policy) {
-  const sources = policy.get('script-src') ?? policy.get('default-src');
+function isStrictSourceList(sources) {
   if (!sources || sources.includes("'unsafe-eval'")) {
     return false;
   }
@@ -39,6 +38,16 @@ export function restrictsScripts(policy) {
   return (
     !allowsInline && !sources.some(source => BROAD_SOURCE_PATTERN.test(source))
   );
+}
+
+export function restrictsScripts(policy) {
+  const sources = policy.get('script-src') ?? policy.get('default-src');
+  // Each of these directives replaces `sources` for one kind of script.
+  return [
+    sources,
+    policy.get('script-src-elem') ?? sources,
+    policy.get('script-src-attr') ?? sources,
+  ].every(isStrictSourceList);
 }
 
 export function restrictsFraming(policy) {

@@ -1,9 +1,9 @@
 // The header is a structured dictionary (RFC 8941), such as `camera=(), usb=(self)`.
-const ITEM = '(?:""|[a-z*][\\w!#$%&\'*+.^`|~:/-]*)';
+const ITEM = '(?:""|\\?[01]|-?\\d+(?:\\.\\d+)?|[a-z*][\\w!#$%&\'*+.^`|~:/-]*)';
 const KEY = '[a-z*][a-z\\d_.*-]*';
 const ALLOWLIST = `${ITEM}|\\( *(?:${ITEM}(?: +${ITEM})* *)?\\)`;
 const MEMBER_PATTERN = new RegExp(
-  `^${KEY}(?:=(${ALLOWLIST}))?(?:; *${KEY}(?:=${ITEM})?)*$`,
+  `^(${KEY})(?:=(${ALLOWLIST}))?(?:; *${KEY}(?:=${ITEM})?)*$`,
 );
 
 /** Returns each feature's allowlist, or `[]` if a syntax error makes a browser drop the header. */
@@ -13,5 +13,12 @@ export function parseAllowlists(value) {
     .replace(/"[^"]*"/g, '""')
     .split(',')
     .map(member => MEMBER_PATTERN.exec(member.trim()));
-  return matches.includes(null) ? [] : matches.flatMap(match => match[1] ?? []);
+  if (matches.includes(null)) {
+    return [];
+  }
+  // The last allowlist of a repeated feature replaces the others.
+  const allowlistsByFeature = new Map(
+    matches.map(([, feature, allowlist]) => [feature, allowlist]),
+  );
+  return [...allowlistsByFeature.values()].filter(Boolean);
 }
