@@ -90,6 +90,7 @@ describe('RDAP', () => {
     [429, '', 'rateLimited'],
     [503, '', 'httpError'],
     [200, '', 'emptyResponse'],
+    [404, '<html>', 'invalidResponse'],
     [200, '<html>', 'invalidResponse'],
     [200, '{"errorCode": 400}', 'invalidResponse'],
   ])(

@@ -2,7 +2,12 @@ import * as v from 'valibot';
 
 import {RDAP_BOOTSTRAP_URL, UNLISTED_RDAP_URLS} from '../../../config';
 import {parseHostInput} from '../../hostInput';
-import {assertHttpSuccess, HTTP_TIMEOUT_MS, parseJsonBody} from '../../http';
+import {
+  assertHttpSuccess,
+  assertNotWebPage,
+  HTTP_TIMEOUT_MS,
+  parseJsonBody,
+} from '../../http';
 import {parseRdapDomain} from './rdapParser';
 
 const MAX_RESPONSE_BYTES = 1024 * 1024;
@@ -50,6 +55,7 @@ export async function queryRdap(net, {baseUrl, domain, signal}) {
   });
   const source = {protocol: 'RDAP', host: parseHostInput(baseUrl).host};
   if (response.statusCode === 404) {
+    assertNotWebPage(response.body);
     return {outcome: 'notRegistered', source: {...source, rawReply: null}};
   }
   assertHttpSuccess(response);

@@ -2,14 +2,13 @@ import {Buffer} from 'buffer';
 
 import {REGISTRY_WEBSITE_URLS, WHOIS_ROOT_HOST} from '../../../config';
 import {CodedError} from '../../errors';
-import {assertBodyNotEmpty} from '../../http';
+import {assertBodyNotEmpty, assertNotWebPage} from '../../http';
 import {parseWhoisReply} from './whoisParser';
 import {OUTCOME_PATTERNS} from './whoisVocabulary';
 
 const WHOIS_PORT = 43;
 const WHOIS_TIMEOUT_MS = 10000;
 const MAX_REPLY_BYTES = 256 * 1024;
-const WEB_PAGE_PATTERN = /^\s*(HTTP\/1|<!doctype|<html)/i;
 
 function formatQuery(tld, domain) {
   if (tld === 'de') {
@@ -31,10 +30,7 @@ async function requestWhois(net, {host, query, signal}) {
   });
   const reply = replyBytes.toString('utf8');
   assertBodyNotEmpty(reply);
-  // A portal's "404 Not Found" page must not read as "not registered".
-  if (WEB_PAGE_PATTERN.test(reply)) {
-    throw new CodedError('invalidResponse', `host=${host} sent a web page`);
-  }
+  assertNotWebPage(reply);
   return reply.replace(/\r/g, '').trim();
 }
 
