@@ -24,7 +24,7 @@ function parseChain(certificates) {
 
 /** Names the most specific reason that the system did not trust `chain`. */
 function findTrustProblem([leaf, ...issuers], now) {
-  if (leaf.subject.text === leaf.issuer.text) {
+  if (leaf.isSelfIssued) {
     return 'selfSigned';
   }
   // The leaf's dates already explain the distrust, and are reported separately.

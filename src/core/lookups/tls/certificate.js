@@ -4,7 +4,7 @@ import {
   id_ce_subjectAltName as SUBJECT_ALT_NAME_OID,
   SubjectAlternativeName,
 } from '@peculiar/asn1-x509';
-import {sha256} from '@noble/hashes/sha2';
+import {sha256} from '@noble/hashes/sha2.js';
 import {Buffer} from 'buffer';
 
 import {describePublicKey} from './publicKey';
@@ -79,9 +79,12 @@ export function parseCertificate(base64Der) {
   const der = Buffer.from(base64Der, 'base64');
   const {tbsCertificate: fields} = AsnConvert.parse(der, Certificate);
   const signatureOid = fields.signature.algorithm;
+  const subject = describeName(fields.subject);
+  const issuer = describeName(fields.issuer);
   return {
-    subject: describeName(fields.subject),
-    issuer: describeName(fields.issuer),
+    subject,
+    issuer,
+    isSelfIssued: subject.text === issuer.text,
     ...readAlternativeNames(fields.extensions),
     notBefore: fields.validity.notBefore.getTime().getTime(),
     notAfter: fields.validity.notAfter.getTime().getTime(),

@@ -4,7 +4,8 @@ import {
   getStatusMeanings,
 } from '../../../core/lookups/registration/domainStatus';
 import {createPeriod} from '../lookupParts/createPeriod';
-import {formatHost, omitEmptyRows} from '../lookupParts/report';
+import {formatHost} from '../lookupParts/formatHost';
+import {createRequiredRow, omitEmptyRows} from '../lookupParts/reportRows';
 
 const VERDICT_STYLES = {
   registered: {tone: 'success'},
@@ -58,11 +59,7 @@ function createStatusRow(t, statuses) {
 }
 
 function createRegistrationRows({t, formatDate}, result) {
-  const createRequiredRow = (label, value) => ({
-    label,
-    value,
-    note: value ? null : t('lookups:domainLookup.notPublished'),
-  });
+  const missingNote = t('lookups:domainLookup.notPublished');
   // With an expiry date, the period card shows both dates.
   const dateRows = result.expiresAt
     ? []
@@ -70,12 +67,25 @@ function createRegistrationRows({t, formatDate}, result) {
         createRequiredRow(
           t('lookups:domainLookup.createdAt'),
           formatRegistryDate(formatDate, result.createdAt),
+          missingNote,
         ),
-        createRequiredRow(t('lookups:domainLookup.expiresAt'), null),
+        createRequiredRow(
+          t('lookups:domainLookup.expiresAt'),
+          null,
+          missingNote,
+        ),
       ];
   return [
-    createRequiredRow(t('lookups:domainLookup.registrar'), result.registrar),
-    createRequiredRow(t('lookups:domainLookup.registrant'), result.registrant),
+    createRequiredRow(
+      t('lookups:domainLookup.registrar'),
+      result.registrar,
+      missingNote,
+    ),
+    createRequiredRow(
+      t('lookups:domainLookup.registrant'),
+      result.registrant,
+      missingNote,
+    ),
     ...dateRows,
     {
       label: t('lookups:domainLookup.updatedAt'),

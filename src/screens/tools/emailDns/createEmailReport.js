@@ -1,4 +1,4 @@
-import {formatHost} from '../lookupParts/report';
+import {formatHost} from '../lookupParts/formatHost';
 import {getScoreVerdict} from '../lookupParts/scoreVerdict';
 
 const PASSING_FINDINGS = ['valid', 'nullMx'];

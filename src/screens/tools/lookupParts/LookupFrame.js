@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {ToolFrame} from '../../../components/ToolFrame';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {formatReport} from './report';
+import {formatReport} from './formatReport';
 
 /**
  * The `ToolFrame` of a lookup, with the strings of `toolId`.
  *
- * @param createReport Turns `(result, {t, language, ...formatters})` into a report; see report.js.
+ * @param createReport Turns `(result, {t, language, ...formatters})` into a report; see formatReport.js.
  * @param ResultView Draws its `report` prop.
  */
 export function LookupFrame({

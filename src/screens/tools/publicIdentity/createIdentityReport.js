@@ -1,20 +1,17 @@
 import COUNTRY_NAMES from '../../../data/countryNames.json';
-import {omitEmptyRows} from '../lookupParts/report';
+import {createRequiredRow, omitEmptyRows} from '../lookupParts/reportRows';
 
 export function createIdentityReport(
   {ip, ipVersion, countryCode, isp},
   {t, language},
 ) {
-  const createRequiredRow = (label, value) => ({
-    label,
-    value,
-    note: value ? null : t('lookups:publicIdentity.unknown'),
-  });
+  const missingNote = t('lookups:publicIdentity.unknown');
   const rows = [
-    createRequiredRow(t('lookups:publicIdentity.isp'), isp?.name),
+    createRequiredRow(t('lookups:publicIdentity.isp'), isp?.name, missingNote),
     createRequiredRow(
       t('lookups:publicIdentity.country'),
       COUNTRY_NAMES[language][countryCode] ?? countryCode,
+      missingNote,
     ),
     {
       label: t('lookups:publicIdentity.network'),

@@ -1,5 +1,6 @@
 import {createPeriod} from '../lookupParts/createPeriod';
-import {formatHost, omitEmptyRows} from '../lookupParts/report';
+import {formatHost} from '../lookupParts/formatHost';
+import {omitEmptyRows} from '../lookupParts/reportRows';
 
 const PERIOD_FINDING_IDS = ['expired', 'notYetValid', 'expiringSoon'];
 const TRUSTED_FINDING = {id: 'trusted', tone: 'success'};
@@ -43,11 +44,11 @@ function createIdentityRows(t, leaf) {
   ];
 }
 
-function getChainRole({subject, issuer}, index) {
+function getChainRole({isSelfIssued}, index) {
   if (index === 0) {
     return 'leaf';
   }
-  return subject.text === issuer.text ? 'root' : 'intermediate';
+  return isSelfIssued ? 'root' : 'intermediate';
 }
 
 function createChainRows({t, formatDate}, chain) {

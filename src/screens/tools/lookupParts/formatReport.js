@@ -8,28 +8,6 @@
 //   checks    [{id, tone, title, subtitle, status, note, value}]
 //   fixes     [{id, title, message, example}]
 //   sections  [{title, rows}], where a row holds `DetailRow` props
-import {toUnicode} from 'punycode/';
-
-/** Shows an international name with its ASCII form, which exposes look-alike letters. */
-export function formatHost(host) {
-  try {
-    const unicodeHost = toUnicode(host);
-    return unicodeHost === host ? host : `${unicodeHost} (${host})`;
-  } catch {
-    // A label can start with xn-- without being Punycode.
-    return host;
-  }
-}
-
-/** Drops the rows that have no value or note, and then the sections that have no rows. */
-export function omitEmptyRows(sections) {
-  return sections
-    .map(section => ({
-      ...section,
-      rows: section.rows.filter(row => row.value || row.note),
-    }))
-    .filter(section => section.rows.length > 0);
-}
 
 function joinLines(lines) {
   return lines.filter(Boolean).join('\n');
