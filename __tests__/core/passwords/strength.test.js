@@ -22,3 +22,19 @@ test.each([
     expect.arrayContaining(suggestionCodes),
   );
 });
+
+test.each([
+  'congratulations',
+  'refrigerator',
+  'Schmetterling',
+  'Kühlschrank',
+  'contraseña123',
+  'bibliothèque',
+  'ｐａｓｓｗｏｒｄ１２３',
+])('the dictionary word "%s" scores at most 1', password => {
+  expect(checkPasswordStrength(password).score).toBeLessThanOrEqual(1);
+});
+
+test('a random password of 16 letters scores 4', () => {
+  expect(checkPasswordStrength('qvhtzkxwmrbjdnfy').score).toBe(4);
+});
