@@ -14,21 +14,39 @@ const nameIndex = new Fuse(searchEntries, {
   ignoreLocation: true,
 });
 
-function searchNames(text) {
+function findSimilarNames(text) {
   return nameIndex.search(text).map(result => result.item.login);
+}
+
+function findNamesWithin(text) {
+  return searchEntries
+    .filter(({names}) => names.some(name => text.includes(name)))
+    .map(({login}) => login);
+}
+
+function extractHost(address) {
+  return address.replace(/^(https?:\/\/)?(www\.)?/, '').split(/[/:]/)[0];
+}
+
+function findAddresses(text) {
+  const hostPrefix = extractHost(text);
+  return ROUTER_LOGINS.filter(({addresses}) =>
+    addresses.some(address => extractHost(address).startsWith(hostPrefix)),
+  );
 }
 
 /** Returns the logins whose brand resembles `query` or whose address starts with it. */
 export function searchRouterLogins(query) {
-  const text = normalizeSearchText(query).replace(/^https?:\/\/|\/$/g, '');
+  const text = normalizeSearchText(query);
   if (text === '') {
     return ROUTER_LOGINS;
   }
-  const addressMatches = ROUTER_LOGINS.filter(login =>
-    login.addresses.some(address => address.startsWith(text)),
-  );
-  const matches = [...new Set([...searchNames(text), ...addressMatches])];
-  // People add the model after the brand, as in "netgear r7000".
+  const matches = new Set([
+    ...findSimilarNames(text),
+    ...findNamesWithin(text),
+    ...findAddresses(text),
+  ]);
+  // A model can follow a partial or misspelt brand, as in "fritz 7590".
   const [firstWord] = text.split(/\s/);
-  return matches.length > 0 ? matches : searchNames(firstWord);
+  return matches.size > 0 ? [...matches] : findSimilarNames(firstWord);
 }
