@@ -13,7 +13,7 @@ import {
 } from '../../src/store/entitlementThunks';
 import {readStoredEntitlement} from '../support/premiumSteps';
 
-const EMPTY_ANSWER = {
+const EMPTY_RESPONSE = {
   premium: false,
   pending: false,
   source: 'store',
@@ -29,10 +29,10 @@ async function createLoadedStore({samples = [], outcomes} = {}) {
   return {...services, store};
 }
 
-function mockEmptyAnswer(billing, {delayMs = 0} = {}) {
+function mockEmptyResponse(billing, {delayMs = 0} = {}) {
   jest
     .spyOn(billing, 'getEntitlement')
-    .mockImplementation(() => sleepFor(delayMs).then(() => EMPTY_ANSWER));
+    .mockImplementation(() => sleepFor(delayMs).then(() => EMPTY_RESPONSE));
 }
 
 async function completeRefresh(store) {
@@ -40,9 +40,9 @@ async function completeRefresh(store) {
   await jest.runAllTimersAsync();
 }
 
-test('an empty answer from a reachable store removes Premium', async () => {
+test('an empty response from a reachable store removes Premium', async () => {
   const {store, ...services} = await createLoadedStore({samples: ['premium']});
-  mockEmptyAnswer(services.billing);
+  mockEmptyResponse(services.billing);
 
   await completeRefresh(store);
 
@@ -54,14 +54,14 @@ test.each([
   {billing: 'unreachable'},
   {billing: 'slow'},
 ])(
-  'an empty answer with %j leaves the saved entitlement unchanged',
+  'an empty response with %j leaves the saved entitlement unchanged',
   async outcomes => {
     const {store, ...services} = await createLoadedStore({
       samples: ['premium'],
       outcomes,
     });
     const savedEntitlement = await readStoredEntitlement(services);
-    mockEmptyAnswer(services.billing);
+    mockEmptyResponse(services.billing);
 
     await completeRefresh(store);
 
@@ -69,18 +69,18 @@ test.each([
   },
 );
 
-test('an empty answer after the timeout is ignored', async () => {
+test('an empty response after the timeout is ignored', async () => {
   const {store, billing} = await createLoadedStore({samples: ['premium']});
-  mockEmptyAnswer(billing, {delayMs: 4001});
+  mockEmptyResponse(billing, {delayMs: 4001});
 
   await completeRefresh(store);
 
   expect(selectIsPremium(store.getState())).toBe(true);
 });
 
-test('an empty answer that the store does not repeat is ignored', async () => {
+test('an empty response that the store does not repeat is ignored', async () => {
   const {store, billing} = await createLoadedStore({samples: ['premium']});
-  jest.spyOn(billing, 'getEntitlement').mockResolvedValueOnce(EMPTY_ANSWER);
+  jest.spyOn(billing, 'getEntitlement').mockResolvedValueOnce(EMPTY_RESPONSE);
 
   await completeRefresh(store);
 
@@ -89,7 +89,7 @@ test('an empty answer that the store does not repeat is ignored', async () => {
 
 test('a refresh that started before a purchase does not undo it', async () => {
   const {store, billing} = await createLoadedStore();
-  mockEmptyAnswer(billing, {delayMs: 3000});
+  mockEmptyResponse(billing, {delayMs: 3000});
 
   store.dispatch(refreshEntitlement());
   await store.dispatch(buyPremium());
@@ -100,7 +100,7 @@ test('a refresh that started before a purchase does not undo it', async () => {
 
 test('a refresh that started before a restore does not undo it', async () => {
   const {store, billing} = await createLoadedStore({samples: ['premium']});
-  mockEmptyAnswer(billing, {delayMs: 3000});
+  mockEmptyResponse(billing, {delayMs: 3000});
 
   store.dispatch(refreshEntitlement());
   await jest.advanceTimersByTimeAsync(1000);

@@ -16,8 +16,8 @@ export async function fetchPrice({billing, connection}) {
 }
 
 /**
- * Resolves the store's entitlement. Both stores answer from a cache that can be
- * empty offline, so an answer that contradicts `isPremium` counts only when a
+ * Resolves the store's entitlement. Both stores respond from a cache that can be
+ * empty offline, so a response that contradicts `isPremium` counts only when a
  * reachable store repeats it.
  */
 export async function fetchEntitlement(services, {isPremium}) {

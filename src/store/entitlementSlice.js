@@ -6,7 +6,7 @@ import {queueThunk} from './queueThunk';
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
-  // `pending` is the store's last answer and is not saved.
+  // `pending` comes from the last refresh and is not saved.
   initialState: {...entitlementRecord.defaultValue, pending: false},
   reducers: {
     entitlementLoaded: (state, {payload}) => ({...state, ...payload.value}),

@@ -59,8 +59,17 @@ export function refreshEntitlement() {
 
 /** Resolves the store's entitlement, or rejects with its `CodedError`. */
 export function buyPremium() {
-  return async (dispatch, getState, services) =>
-    dispatch(applyEntitlement(await requestPurchase(services)));
+  return async (dispatch, getState, services) => {
+    const entitlement = await requestPurchase(services);
+    // StoreKit's queries omit a pending purchase, so only a query may set `pending`.
+    // Otherwise the next refresh on iOS would be taken for a declined purchase.
+    await dispatch(
+      entitlement.pending
+        ? refreshEntitlement()
+        : applyEntitlement(entitlement),
+    );
+    return entitlement;
+  };
 }
 
 /** Resolves the store's entitlement, or rejects with its `CodedError`. */

@@ -3,6 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {useAction} from '../../hooks/useAction';
 import {selectConnection} from '../../store/connectionSlice';
+import {selectIsPurchasePending} from '../../store/entitlementSlice';
 import {buyPremium, restorePremium} from '../../store/entitlementThunks';
 import {getFailureStatus, getResultStatus} from './purchaseStatus';
 
@@ -15,10 +16,17 @@ export function usePurchase() {
   const [lastRequest, setLastRequest] = useState(null);
   const [status, setStatus] = useState(null);
   const connectionType = useSelector(selectConnection).type;
+  const isPending = useSelector(selectIsPurchasePending);
 
   useEffect(() => {
     setStatus(lastStatus => (lastStatus === 'offline' ? null : lastStatus));
   }, [connectionType]);
+
+  useEffect(() => {
+    if (!isPending) {
+      setStatus(lastStatus => (lastStatus === 'pending' ? null : lastStatus));
+    }
+  }, [isPending]);
 
   const {run, isRunning} = useAction(async (requestName, thunk) => {
     setLastRequest(requestName);
