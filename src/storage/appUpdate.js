@@ -6,7 +6,7 @@ export const appUpdateRecord = defineRecord({
   key: 'appUpdate',
   schema: v.object({
     checkedAt: v.nullable(timestampSchema),
-    // The store's last answer, which can be the installed version.
+    // The store's last response, which can be the installed version.
     release: v.nullable(v.object({version: v.string(), url: v.string()})),
   }),
   defaultValue: {checkedAt: null, release: null},

@@ -21,7 +21,7 @@ export const wifiEntryCollection = defineCollection({
 
 /**
  * Deletes the password of a replaced or removed `entry`. On failure it restores
- * `entry` and rejects. If that fails too, the change stands and the next launch
+ * `entry` and rejects. If that fails too, the change remains and the next launch
  * deletes the unreferenced password.
  */
 async function deletePasswordOrRollBack({keyValueStore, keychain}, entry) {
@@ -38,7 +38,7 @@ async function deletePasswordOrRollBack({keyValueStore, keychain}, entry) {
 }
 
 /**
- * Writes `entry` and its `password`, or rejects and leaves `previousEntry` whole.
+ * Writes `entry` and its `password`, or rejects and leaves `previousEntry` intact.
  * `entry.passwordRef` must be new: iOS deletes a keychain item before replacing it.
  */
 export async function writeWifiEntry(
@@ -60,7 +60,7 @@ export async function writeWifiEntry(
   }
 }
 
-/** Removes `entry` and its password, or rejects and leaves both whole. */
+/** Removes `entry` and its password, or rejects and leaves both intact. */
 export async function removeWifiEntry(services, entry) {
   await wifiEntryCollection.remove(services.keyValueStore, [entry.id]);
   await deletePasswordOrRollBack(services, entry);

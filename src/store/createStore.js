@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import {appUpdateSlice} from './appUpdateSlice';
 import {connectionSlice} from './connectionSlice';
 import {devicesSlice} from './devicesSlice';
-import {entitlementSlice} from './entitlementSlice';
+import {entitlementSlice, selectHasLapsed} from './entitlementSlice';
 import {dataErased} from './eraseThunks';
 import {healthSlice} from './healthSlice';
 import {settingsSlice} from './settingsSlice';
@@ -26,17 +26,17 @@ const combinedReducer = combineSlices(
   wakeTargetsSlice,
 );
 
-/** After `dataErased`, each slice that is not passed on returns to its initial state. */
+/** After `dataErased`, every slice but `connection` and an active `entitlement` is reset. */
 function rootReducer(state, action) {
   if (dataErased.match(action)) {
-    const {connection, entitlement} = state;
-    return combinedReducer({connection, entitlement}, action);
+    const entitlement = selectHasLapsed(state) ? undefined : state.entitlement;
+    return combinedReducer({connection: state.connection, entitlement}, action);
   }
   return combinedReducer(state, action);
 }
 
 export function createStore(services) {
-  const extraArgument = {...services, writeQueue: pLimit(1)};
+  const extraArgument = {...services, storageQueue: pLimit(1)};
   return configureStore({
     reducer: rootReducer,
     devTools: false,

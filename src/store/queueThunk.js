@@ -5,5 +5,5 @@
  */
 export function queueThunk(thunk) {
   return (dispatch, getState, services) =>
-    services.writeQueue(() => thunk(dispatch, getState, services));
+    services.storageQueue(() => thunk(dispatch, getState, services));
 }

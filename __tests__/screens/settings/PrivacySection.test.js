@@ -61,6 +61,15 @@ test('erasing keeps Premium while the store is unreachable', async () => {
   expect(screen.getByLabelText('Premium, Premium is active')).toBeOnTheScreen();
 });
 
+test('erasing removes the notice of a lapse', async () => {
+  await renderApp({samples: ['premium'], outcomes: {billing: 'refunded'}});
+
+  await eraseData();
+  await press('Premium');
+
+  expect(screen.queryByText('Premium has ended')).toBeNull();
+});
+
 test('cancelling the dialog erases nothing', async () => {
   const services = await renderApp({samples: ['threeNetworks']});
 
