@@ -39,16 +39,6 @@ test('the notice opens the store page', async () => {
   expect(links.openedTargets).toEqual([NEWER_RELEASE.url]);
 });
 
-test('a store page that cannot open is reported', async () => {
-  const {links} = await renderApp(WITH_UPDATE);
-  jest.spyOn(links, 'openUrl').mockRejectedValue(new Error('No URL handler'));
-
-  await openTab('Settings');
-  await press('Version 1.1.0 available', 'link');
-
-  expect(screen.getByText(/^The store could not be opened/)).toBeOnTheScreen();
-});
-
 test('a seen version keeps its notice but not its badge after a relaunch', async () => {
   const services = await renderApp(WITH_UPDATE);
 

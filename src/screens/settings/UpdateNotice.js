@@ -4,9 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
 import {ListRow} from '../../components/ListRow';
-import {Note} from '../../components/Note';
 import {RowGroup} from '../../components/RowGroup';
-import {useAction} from '../../hooks/useAction';
 import {useServices} from '../../hooks/useServices';
 import {updateSettings} from '../../store/settingsSlice';
 
@@ -16,7 +14,6 @@ export function UpdateNotice({update: {version, url, label, isSeen}}) {
   const {links} = useServices();
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
-  const openAction = useAction(() => links.openUrl(url));
 
   useEffect(() => {
     if (isFocused && !isSeen) {
@@ -26,21 +23,16 @@ export function UpdateNotice({update: {version, url, label, isSeen}}) {
   }, [dispatch, isFocused, isSeen, version]);
 
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          role="link"
-          icon="system-update"
-          tone="success"
-          title={label}
-          subtitle={t('settings:update.hint')}
-          trailingIcon="open-in-new"
-          onPress={openAction.run}
-        />
-      </RowGroup>
-      {openAction.hasFailed && (
-        <Note tone="error">{t('settings:update.openFailed')}</Note>
-      )}
-    </>
+    <RowGroup>
+      <ListRow
+        role="link"
+        icon="system-update"
+        tone="success"
+        title={label}
+        subtitle={t('settings:update.hint')}
+        trailingIcon="open-in-new"
+        onPress={() => links.openUrl(url)}
+      />
+    </RowGroup>
   );
 }
