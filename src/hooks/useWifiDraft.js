@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {createContext, useContext, useEffect, useRef, useState} from 'react';
 
 const WifiDraftContext = createContext(null);
@@ -8,11 +9,16 @@ export function WifiDraftProvider({children}) {
   return <WifiDraftContext value={draftRef}>{children}</WifiDraftContext>;
 }
 
-/** Returns `setDraft(network)`. Call it just before opening a screen that takes the draft. */
-export function useSetWifiDraft() {
+/** Returns `navigateWithDraft(action, draft)`. `action` must open a screen that calls `useWifiDraft`. */
+export function useNavigateWithDraft() {
+  const navigation = useNavigation();
   const draftRef = useContext(WifiDraftContext);
-  return network => {
-    draftRef.current = network;
+  return (action, draft) => {
+    // A second tap opens no screen, so its draft would reach a later form.
+    if (navigation.isFocused()) {
+      draftRef.current = draft;
+      navigation.dispatch(action);
+    }
   };
 }
 

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -12,7 +12,7 @@ import {VerdictCard} from '../../components/VerdictCard';
 import {validateNetwork} from '../../core/wifi/validation';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useServices} from '../../hooks/useServices';
-import {useSetWifiDraft} from '../../hooks/useWifiDraft';
+import {useNavigateWithDraft} from '../../hooks/useWifiDraft';
 import {ROUTES} from '../../navigation/routeNames';
 import {PasswordRow} from './PasswordRow';
 import {SaveNetworkButton} from './SaveNetworkButton';
@@ -22,7 +22,7 @@ export function ScannedNetwork({network, onScanAgain}) {
   const {t} = useTranslation();
   const {links} = useServices();
   const navigation = useNavigation();
-  const setDraft = useSetWifiDraft();
+  const navigateWithDraft = useNavigateWithDraft();
   const [isPasswordVisible, setIsPasswordVisible] = usePasswordVisibility();
   const [isSaved, setIsSaved] = useState(false);
   const {isValid} = validateNetwork(network);
@@ -30,8 +30,7 @@ export function ScannedNetwork({network, onScanAgain}) {
   useAnnouncement(isSaved && t('sharing:save.saved'));
 
   function openInShare() {
-    setDraft(network);
-    navigation.replace(ROUTES.share);
+    navigateWithDraft(StackActions.replace(ROUTES.share), network);
   }
 
   function renderSaveButton() {

@@ -1,17 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
+import {CommonActions} from '@react-navigation/native';
 
-import {useSetWifiDraft} from '../../hooks/useWifiDraft';
+import {useNavigateWithDraft} from '../../hooks/useWifiDraft';
 import {ROUTES} from '../../navigation/routeNames';
 
 /** Returns a function that validates `form` and shows its code without saving it. */
 export function useGenerateCode(form) {
-  const navigation = useNavigation();
-  const setDraft = useSetWifiDraft();
+  const navigateWithDraft = useNavigateWithDraft();
   return () => {
     const network = form.submit();
-    if (network && navigation.isFocused()) {
-      setDraft(network);
-      navigation.navigate(ROUTES.qrDisplay);
+    if (network) {
+      navigateWithDraft(CommonActions.navigate(ROUTES.qrDisplay), network);
     }
   };
 }

@@ -1,3 +1,4 @@
+import {CommonActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -20,7 +21,7 @@ import {
 } from '../../../core/passwords/generator';
 import {validatePassword} from '../../../core/wifi/validation';
 import {useChangeAnnouncement} from '../../../hooks/useChangeAnnouncement';
-import {useSetWifiDraft} from '../../../hooks/useWifiDraft';
+import {useNavigateWithDraft} from '../../../hooks/useWifiDraft';
 import {ROUTES} from '../../../navigation/routeNames';
 import {SIZES, SPACING} from '../../../theme/tokens';
 
@@ -30,9 +31,9 @@ const DEFAULT_OPTIONS = {
   avoidsLookAlikes: true,
 };
 
-export function PasswordGeneratorScreen({navigation}) {
+export function PasswordGeneratorScreen() {
   const {t} = useTranslation();
-  const setDraft = useSetWifiDraft();
+  const navigateWithDraft = useNavigateWithDraft();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [password, setPassword] = useState(() =>
     generatePassword(DEFAULT_OPTIONS),
@@ -48,19 +49,19 @@ export function PasswordGeneratorScreen({navigation}) {
     setPassword(generatePassword(nextOptions));
   }
 
-  function toggleSet(name, isChosen) {
+  function toggleSet(name, isEnabled) {
     regeneratePassword({
-      setNames: isChosen
+      setNames: isEnabled
         ? [...setNames, name]
         : setNames.filter(otherName => otherName !== name),
     });
   }
 
   function openInShare() {
-    if (navigation.isFocused()) {
-      setDraft({password});
-      navigation.navigate(ROUTES.share, {hasNewPassword: true});
-    }
+    navigateWithDraft(
+      CommonActions.navigate(ROUTES.share, {hasNewPassword: true}),
+      {password},
+    );
   }
 
   return (
@@ -115,7 +116,7 @@ export function PasswordGeneratorScreen({navigation}) {
             title={t(`passwords:generator.sets.${name}`)}
             value={setNames.includes(name)}
             disabled={setNames.length === 1 && setNames.includes(name)}
-            onChange={isChosen => toggleSet(name, isChosen)}
+            onChange={isEnabled => toggleSet(name, isEnabled)}
           />
         ))}
         <SwitchRow
@@ -132,6 +133,6 @@ export function PasswordGeneratorScreen({navigation}) {
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingBottom: SPACING.xs},
-  // Room for the longest password, so the slider stays under the finger as the length changes.
+  // Fits the longest password, so a change of length does not move the slider.
   password: {minHeight: SIZES.row + SPACING.md, justifyContent: 'center'},
 });
