@@ -1,12 +1,22 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import jsQR from 'jsqr';
 import {Path} from 'react-native-svg';
 
 import {wifiEntryCollection} from '../../src/storage/wifiEntries';
-import {openTab, press, typeText} from './renderApp';
+import {advanceTime, openTab, press, typeText} from './renderApp';
 
 const MODULE_PIXELS = 4;
 const QUIET_ZONE_MODULES = 4;
+
+/** Presses the button with `name` twice, with no render between the presses. */
+export async function pressTwice(name) {
+  const button = screen.getByRole('button', {name});
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(100);
+}
 
 export async function fillShareForm({ssid, password}) {
   await press('Share');

@@ -7,7 +7,11 @@ import {
   switchOutcome,
   typeText,
 } from '../../support/renderApp';
-import {decodeShownCode, fillShareForm} from '../../support/sharingSteps';
+import {
+  decodeShownCode,
+  fillShareForm,
+  readStoredEntries,
+} from '../../support/sharingSteps';
 
 const PASSWORD = 'tulip-Orbit-1047';
 
@@ -24,6 +28,15 @@ test('the password is hidden until asked for', async () => {
   await press('Show password');
 
   expect(screen.getByText(PASSWORD)).toBeOnTheScreen();
+});
+
+test('a shown password is masked in the app switcher', async () => {
+  const {appState} = await showCode();
+  await press('Show password');
+
+  await switchOutcome(appState, 'inactive');
+
+  expect(screen.queryByText(PASSWORD)).toBeNull();
 });
 
 test('the password is copied as sensitive', async () => {
@@ -43,6 +56,15 @@ test('a missing password is asked for again before any code is shown', async () 
   await press('Save');
 
   expect(decodeShownCode()).toBe('WIFI:T:WPA;S:Maple House Guest;P:abcd1234;;');
+});
+
+test('an entry without its password is not recorded as used', async () => {
+  const services = await renderApp({samples: ['networkWithoutPassword']});
+  const previousEntries = await readStoredEntries(services);
+
+  await press('Show code');
+
+  expect(await readStoredEntries(services)).toEqual(previousEntries);
 });
 
 describe('the brightness boost', () => {

@@ -1,6 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
+import {delayMethod} from '../../support/delayMethod';
+import {returnToForeground} from '../../support/premiumSteps';
 import {
+  advanceTime,
   openTab,
   press,
   renderApp,
@@ -9,9 +12,12 @@ import {
 } from '../../support/renderApp';
 import {
   decodeShownCode,
+  fillShareForm,
   openEntryOption,
   readStoredEntries,
 } from '../../support/sharingSteps';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 test('the free tier shows a counter', async () => {
   await renderApp({samples: ['twoNetworks']});
@@ -30,6 +36,16 @@ test('the network shown last becomes the one on Home', async () => {
   await openTab('Home');
 
   expect(screen.getByText('Lake Cabin')).toBeOnTheScreen();
+});
+
+test('the last-used time is current after days in the background', async () => {
+  const services = await renderApp({samples: ['oneNetwork']});
+  await openTab('Vault');
+
+  jest.setSystemTime(Date.now() + 3 * DAY_MS);
+  await returnToForeground(services);
+
+  expect(screen.getByText('WPA · Used 3 days ago')).toBeOnTheScreen();
 });
 
 test('a renamed entry keeps its password', async () => {
@@ -84,6 +100,19 @@ test('a failed deletion shows an error', async () => {
   expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
 });
 
+test('a deletion that fails after Cancel still shows its error', async () => {
+  const {keychain} = await renderApp({samples: ['oneNetwork']});
+  await openEntryOption('Maple House Guest', 'Delete network');
+  await switchOutcome(keychain, 'writeFails');
+  delayMethod(keychain, 'deletePassword', 2000);
+
+  await press('Delete');
+  await press('Cancel');
+  await advanceTime(2000);
+
+  expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
+});
+
 test('a large Vault can be searched', async () => {
   await renderApp({samples: ['fiftyNetworks', 'premium']});
   await openTab('Vault');
@@ -91,4 +120,18 @@ test('a large Vault can be searched', async () => {
   await typeText('Search networks', 'ＲＯＯＭ 149');
 
   expect(screen.getAllByText(/^Room/)).toHaveLength(1);
+});
+
+test('an earlier search does not hide a new entry', async () => {
+  await renderApp({samples: ['fiftyNetworks', 'premium']});
+  await openTab('Vault');
+  await typeText('Search networks', 'Room 149');
+  await openTab('Home');
+  await fillShareForm({ssid: 'Studio', password: 'abcd1234'});
+  await press('Save to Vault');
+  await press('Back');
+
+  await openTab('Vault');
+
+  expect(screen.getByText('Studio')).toBeOnTheScreen();
 });

@@ -29,12 +29,19 @@ export function EntryOptionsDialog({entry, onHidden}) {
     navigation.navigate(ROUTES.editNetwork, {entryId: entry.id});
   }
 
-  const dialogProps = {isVisible, onDismiss: hideDialog, onHidden};
+  function dismissDialog() {
+    // The dialog reports a failure, so it stays open until the deletion settles.
+    if (!deleteAction.isRunning) {
+      hideDialog();
+    }
+  }
+
+  const dialogProps = {isVisible, onDismiss: dismissDialog, onHidden};
   const cancelButton = (
     <Button
       variant="text"
       label={t('common:actions.cancel')}
-      onPress={hideDialog}
+      onPress={dismissDialog}
     />
   );
 

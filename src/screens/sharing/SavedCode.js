@@ -18,15 +18,18 @@ export function SavedCode({entryId, isJustSaved = false}) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const network = useSavedNetwork(entryId);
+  const isCodeShown = network !== null && !network.isPasswordMissing;
   const savedMessage = isJustSaved && t('sharing:save.saved');
   useAnnouncement(savedMessage);
 
   useEffect(() => {
-    // The time only orders the Vault, so a failed write must not disturb the guest's scan.
-    dispatch(
-      updateWifiEntry(entryId, {lastUsedAt: new Date().toISOString()}),
-    ).catch(() => {});
-  }, [dispatch, entryId]);
+    if (isCodeShown) {
+      // `lastUsedAt` only sorts and labels the Vault, so a failed write is not reported.
+      dispatch(
+        updateWifiEntry(entryId, {lastUsedAt: new Date().toISOString()}),
+      ).catch(() => {});
+    }
+  }, [dispatch, entryId, isCodeShown]);
 
   if (!network) {
     return <Screen title={t('sharing:code.title')} />;

@@ -4,16 +4,16 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
-import {useFormatters} from '../../hooks/useFormatters';
 import {ROUTES} from '../../navigation/routeNames';
+import {useRelativeTime} from './useRelativeTime';
 
 export const VaultRow = memo(({entry, onOpenOptions}) => {
   const {t} = useTranslation();
-  const {formatRelativeTime} = useFormatters();
   const navigation = useNavigation();
   const security = t(`sharing:vault.security.${entry.security}`);
-  const lastUse = entry.lastUsedAt
-    ? t('sharing:vault.lastUsed', {time: formatRelativeTime(entry.lastUsedAt)})
+  const relativeTime = useRelativeTime(entry.lastUsedAt);
+  const lastUse = relativeTime
+    ? t('sharing:vault.lastUsed', {time: relativeTime})
     : t('sharing:vault.neverUsed');
 
   return (

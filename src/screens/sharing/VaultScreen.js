@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -35,10 +35,14 @@ export function VaultScreen({navigation}) {
   const [query, setQuery] = useState('');
   const [selectedEntry, setSelectedEntry] = useState(null);
 
+  // The tab stays mounted, so an earlier query would hide a new entry.
+  useEffect(() => {
+    setQuery('');
+  }, [entries.length]);
+
   const hasEntries = entries.length > 0;
   const isOverLimit = entries.length > limit;
-  const hasSearch =
-    entries.length >= MIN_SEARCHABLE_ENTRY_COUNT || query !== '';
+  const hasSearch = entries.length >= MIN_SEARCHABLE_ENTRY_COUNT;
   const openShare = () => navigation.navigate(ROUTES.share);
 
   return (
