@@ -10,7 +10,7 @@ const CODE_TEXTS = {
   linkCode: 'https://example.com/menu',
 };
 
-/** The outcome chooses what is in front of the camera. */
+/** The outcome selects the code that the camera reports. */
 export function createFakeCamera() {
   const outcomeSwitch = createOutcomeSwitch([
     'noCode',
@@ -36,7 +36,7 @@ export function createFakeCamera() {
     return (
       <View
         testID={isTorchOn ? 'camera-with-torch' : 'camera'}
-        style={[style, isTorchOn && styles.lit]}
+        style={[style, isTorchOn && styles.torchOn]}
       />
     );
   }
@@ -45,5 +45,5 @@ export function createFakeCamera() {
 }
 
 const styles = StyleSheet.create({
-  lit: {backgroundColor: '#5C534E'},
+  torchOn: {backgroundColor: '#5C534E'},
 });

@@ -88,6 +88,15 @@ describe('parseWifiPayload', () => {
     );
   });
 
+  test.each(['nopass', 'None', 'OPEN'])(
+    'reads T:%s as open despite a P field',
+    type => {
+      expect(parseWifiPayload(`WIFI:T:${type};S:Home;P:None;;`).security).toBe(
+        'OPEN',
+      );
+    },
+  );
+
   test.each(['WIFI:T:WPA3-EAP;S:Lab;;', 'WIFI:S:Lab;E:TTLS;P:abcd1234;;'])(
     'recognises the enterprise code %s',
     text => {

@@ -54,6 +54,15 @@ test('a camera failure offers the form instead', async () => {
   expect(screen.getByRole('heading', {name: 'Share Wi-Fi'})).toBeOnTheScreen();
 });
 
+test('a camera failure can be retried', async () => {
+  const {CameraView} = await openScanner({CameraView: 'failure'});
+  await switchOutcome(CameraView, 'noCode');
+
+  await press('Try again');
+
+  expect(screen.getByTestId('camera')).toBeOnTheScreen();
+});
+
 test('a scanned network can be saved', async () => {
   const services = await openScanner({CameraView: 'wifiCode'});
 

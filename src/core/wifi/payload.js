@@ -53,7 +53,7 @@ function getSecurity({T: type = '', P: password, E: eapMethod}) {
   if (/WEP/i.test(type)) {
     return 'WEP';
   }
-  return password && !/nopass/i.test(type) ? 'WPA' : 'OPEN';
+  return password && !/nopass|none|open/i.test(type) ? 'WPA' : 'OPEN';
 }
 
 /** Returns `{ssid, security, password, hidden}`, or `null` when `text` is not a Wi-Fi code. */

@@ -39,6 +39,15 @@ export function ScanQrScreen({navigation}) {
             label={t('sharing:scan.typeInstead')}
             onPress={() => navigation.popTo(ROUTES.share)}
           />
+        }
+        secondaryFooter={
+          hasCameraFailed && (
+            <Button
+              variant="secondary"
+              label={t('common:actions.tryAgain')}
+              onPress={() => setHasCameraFailed(false)}
+            />
+          )
         }>
         <EmptyState
           icon="no-photography"
