@@ -33,6 +33,10 @@ module.exports = [
     run: app =>
       fillShareForm(app, {...NETWORK, ssid: 'Maple House Guest Upstairs '}),
   },
+  {
+    name: 'form-invisible-character',
+    run: app => fillShareForm(app, {...NETWORK, ssid: 'Maple\u200b House'}),
+  },
   {name: 'form-discard', run: submitShareForm('common:actions.back')},
   {
     name: 'form-duplicate',

@@ -1,4 +1,5 @@
 import {
+  hasInvisibleCharacter,
   validateNetwork,
   validatePassword,
 } from '../../../src/core/wifi/validation';
@@ -41,4 +42,13 @@ test('validateNetwork counts the name in UTF-8 bytes', () => {
   expect(
     validateNetwork({ssid: '家'.repeat(11), security: 'OPEN'}).ssidError,
   ).toEqual({code: 'nameTooLong', length: 33});
+});
+
+test.each([
+  ['a zero-width space', 'Home\u200b', true],
+  ['a no-break space', 'Maple\u00a0House', true],
+  ['a tab', 'Maple\tHouse', true],
+  ['a joined emoji', 'Home 👩\u200d👧', false],
+])('hasInvisibleCharacter classifies %s', (description, text, expected) => {
+  expect(hasInvisibleCharacter(text)).toBe(expected);
 });

@@ -1,5 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
+import {delayMethod} from '../../support/delayMethod';
 import {
   advanceTime,
   openTool,
@@ -12,6 +13,7 @@ import {
 import {
   decodeShownCode,
   fillShareForm,
+  pressTwice,
   readStoredEntries,
 } from '../../support/sharingSteps';
 
@@ -26,6 +28,28 @@ test('outer spaces are pointed out and kept', async () => {
 
   expect(decodeShownCode()).toBe('WIFI:T:WPA;S:Studio ;P: abcd1234;;');
 });
+
+test('an invisible character in a pasted name is pointed out and kept', async () => {
+  await renderApp();
+  await fillShareForm({...NETWORK, ssid: '\u200eStudio'});
+  expect(screen.getByText(/an invisible character/)).toBeOnTheScreen();
+
+  await press('Generate');
+
+  expect(decodeShownCode()).toBe('WIFI:T:WPA;S:\u200eStudio;P:abcd1234;;');
+});
+
+test.each(['{{name}}', '$t(common:tabs.home)', '$& $1'])(
+  'the name "%s" is not read as translation syntax',
+  async ssid => {
+    await renderApp();
+    await fillShareForm({...NETWORK, ssid});
+
+    await press('Generate');
+
+    expect(screen.getByLabelText(`QR code to join ${ssid}`)).toBeOnTheScreen();
+  },
+);
 
 test('an open hidden network drops the typed password', async () => {
   await renderApp();
@@ -78,15 +102,24 @@ test('a saved network is one tap from its code after a relaunch', async () => {
 test('two quick taps on Save create one entry', async () => {
   const services = await renderApp();
   await fillShareForm(NETWORK);
-  const saveButton = screen.getByRole('button', {name: 'Save to Vault'});
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
-  await advanceTime(100);
+  await pressTwice('Save to Vault');
 
   expect(await readStoredEntries(services)).toHaveLength(1);
+});
+
+test('a save that completes after Back leaves the current screen open', async () => {
+  const {keychain} = await renderApp();
+  delayMethod(keychain, 'setPassword', 2000);
+  await fillShareForm(NETWORK);
+  await press('Save to Vault');
+  await press('Back');
+  await press('Discard');
+  await fillShareForm({...NETWORK, ssid: 'Attic'});
+
+  await advanceTime(2000);
+
+  expect(screen.getByLabelText('Network name')).toHaveDisplayValue('Attic');
 });
 
 test('a failed save shows an error and keeps the input', async () => {

@@ -8,6 +8,10 @@ const MAX_WPA_LENGTH = 63;
 const WPA_HEX_KEY_PATTERN = /^[0-9a-f]{64}$/i;
 const WEP_KEY_PATTERN = /^(.{5}|.{13}|[0-9a-f]{10}|[0-9a-f]{26})$/i;
 const NON_PRINTABLE_ASCII_PATTERN = /[^ -~]/;
+// Control characters, the no-break space, the soft hyphen, the zero-width space and direction
+// marks. The joiners U+200C and U+200D are excluded, since emoji and some scripts need them.
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\p{Cc}\u00a0\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/u;
 
 export function countSsidBytes(ssid) {
   return Buffer.byteLength(ssid);
@@ -54,4 +58,8 @@ export function validateNetwork({ssid, security, password}) {
 
 export function hasOuterSpace(text) {
   return text !== text.trim();
+}
+
+export function hasInvisibleCharacter(text) {
+  return INVISIBLE_CHARACTER_PATTERN.test(text);
 }

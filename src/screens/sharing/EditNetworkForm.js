@@ -29,9 +29,9 @@ export function EditNetworkForm({initialNetwork}) {
     }
   });
 
-  // Runs after the render that releases DiscardGuard.
+  // Runs after the render that disables DiscardGuard.
   useEffect(() => {
-    if (isSaved) {
+    if (isSaved && navigation.isFocused()) {
       navigation.goBack();
     }
   }, [isSaved, navigation]);

@@ -10,6 +10,7 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {TextField} from '../../components/TextField';
 import {
   countSsidBytes,
+  hasInvisibleCharacter,
   hasOuterSpace,
   MAX_SSID_BYTES,
   SECURITY_TYPES,
@@ -59,6 +60,9 @@ export function NetworkFields({form, isHotspot = false, onSubmit}) {
           }
         />
         {hasOuterSpace(ssid) && outerSpaceNote}
+        {hasInvisibleCharacter(ssid) && (
+          <Note tone="warning">{t('sharing:form.invisibleCharacter')}</Note>
+        )}
         <SegmentedControl
           label={t('sharing:form.security')}
           options={SECURITY_TYPES.map(value => ({

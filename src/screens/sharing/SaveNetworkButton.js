@@ -30,6 +30,10 @@ export function SaveNetworkButton({variant, getNetwork, onSaved}) {
     const {status, entryId} = await dispatch(
       saveNetwork(network, replacedEntryId),
     );
+    // The user can leave during the write, and must not be taken off the next screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (status === 'duplicate') {
       setDuplicate({entryId, ssid: network.ssid});
       setIsConfirming(true);
