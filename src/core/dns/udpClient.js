@@ -1,20 +1,11 @@
 import dnsPacket from 'dns-packet';
 
 import {runCancellable} from '../cancellation';
+import {decodeDnsResponse} from './dnsResponse';
 
 export const DNS_PORT = 53;
 
 const QUERY_ID_COUNT = 0x10000;
-
-function decodeResponse(data) {
-  try {
-    const packet = dnsPacket.decode(data);
-    return packet.type === 'response' ? packet : null;
-  } catch {
-    // Any host can send any datagram to an open UDP port.
-    return null;
-  }
-}
 
 /**
  * Opens one UDP socket for concurrent queries. `sendQuery({address, port, name,
@@ -27,7 +18,7 @@ export async function openDnsClient(net) {
 
   const socket = await net.openUdpSocket({
     onMessage({host, port, data}) {
-      const response = decodeResponse(data);
+      const response = decodeDnsResponse(data);
       if (response) {
         responseHandlers.get(`${host}:${port}/${response.id}`)?.(response);
       }

@@ -1,5 +1,6 @@
 import dnsPacket from 'dns-packet';
 
+import {decodeDnsResponse} from '../dns/dnsResponse';
 import {getLastOctet} from './subnet';
 
 const REVERSE_NAME_PATTERN = /^(\d+)\.(\d+)\.(\d+)\.(\d+)\.in-addr\.arpa$/i;
@@ -20,16 +21,6 @@ export function buildServiceQuery(serviceType) {
     type: 'query',
     questions: [{type: 'PTR', name: `${serviceType}.local`}],
   });
-}
-
-function decodePacket(data) {
-  try {
-    const packet = dnsPacket.decode(data);
-    // For some truncated records, dns-packet reports an excess or NaN length instead of throwing.
-    return dnsPacket.decode.bytes <= data.length ? packet : null;
-  } catch {
-    return null;
-  }
 }
 
 function listHostNames(records) {
@@ -79,8 +70,8 @@ function listServices(records) {
  * DNS-SD instances as `services`, or `null` if `data` is not a complete response.
  */
 export function parseDnsReply(data) {
-  const packet = decodePacket(data);
-  if (packet?.type !== 'response') {
+  const packet = decodeDnsResponse(data);
+  if (!packet) {
     return null;
   }
   const records = [...packet.answers, ...packet.additionals];
