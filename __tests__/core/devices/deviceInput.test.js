@@ -8,8 +8,8 @@ import {
 test.each([
   ['  Den\n TV ', {value: 'Den TV'}],
   ['   ', {value: null}],
-  ['📺'.repeat(40), {value: '📺'.repeat(40)}],
-  ['a'.repeat(41), {errorCode: 'nameTooLong', maxLength: 40}],
+  ['📺'.repeat(64), {value: '📺'.repeat(64)}],
+  ['a'.repeat(65), {errorCode: 'nameTooLong', maxLength: 64}],
 ])('validateDeviceName(%j)', (text, expected) => {
   expect(validateDeviceName(text)).toEqual(expected);
 });

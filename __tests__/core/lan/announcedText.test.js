@@ -13,6 +13,7 @@ test.each([
   ['Chromecast-0123456789abcdef0123456789abcdef', 'Chromecast'],
   ['6f1c2a90-41d7-4be2-9c55-0d3e8a7b1f01', null],
   ['localhost', null],
+  ['bogon', null],
   ['  ', null],
   [{nested: 'element'}, null],
 ])('cleanDeviceName maps %j to %j', (text, expectedName) => {

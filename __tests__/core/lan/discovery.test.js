@@ -44,7 +44,7 @@ beforeEach(() => {
   net = createFakeNet();
 });
 
-/** Returns `net` with `send(datagram, socket)` in the place of each socket's own. */
+/** Returns `net` with `send(datagram, socket)` instead of each socket's own. */
 function replaceSend(send) {
   return {
     ...net,
@@ -130,6 +130,54 @@ test('a firewalled device with a reverse DNS name is found on a server port', as
   );
 
   expect(findDevice(devices, '192.168.1.200').name).toBe('leased');
+});
+
+test('a firewalled device with a reverse DNS name is found when the sweep ends before the name arrives', async () => {
+  const gateway = '192.168.1.193';
+  const lossyNet = replaceSend(() => Date.now() < 1000 && throwNetworkError());
+
+  const devices = await scanHomeSubnet(
+    injectReply(lossyNet, {
+      host: gateway,
+      port: 53,
+      data: buildLeaseReply([200]),
+    }),
+    {ip: '192.168.1.194', subnetMask: '255.255.255.240', gateway},
+  );
+
+  expect(findDevice(devices, '192.168.1.200').name).toBe('leased');
+});
+
+test('an mDNS service without an A record belongs to its sender', async () => {
+  const data = buildDnsReply({}, [
+    {
+      type: 'SRV',
+      name: '書斎のプリンター._ipp._tcp.local',
+      data: {port: 631, target: 'printer.local'},
+    },
+  ]);
+
+  const devices = await scanHomeSubnet(
+    injectReply(net, {host: UNUSED_IP, port: 5353, data}),
+  );
+
+  expect(findDevice(devices, UNUSED_IP).name).toBe('書斎のプリンター');
+});
+
+test('a DHCP name outranks the temporary mDNS host name of Android', async () => {
+  const host = '192.168.1.112';
+  const data = buildDnsReply({}, [
+    {type: 'PTR', name: '112.1.168.192.in-addr.arpa', data: 'Android-2.local'},
+  ]);
+
+  const devices = await scanHomeSubnet(
+    injectReply(net, {host, port: 5353, data}),
+  );
+
+  expect(findDevice(devices, host)).toMatchObject({
+    name: 'PS5-482',
+    otherNames: ['Android-2'],
+  });
 });
 
 test('stale leases add at most 18 probes on the server ports', async () => {

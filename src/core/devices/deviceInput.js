@@ -1,10 +1,10 @@
 // Each validator returns `{value}`, which is `null` for blank text, or `{errorCode}` with its details.
 import ipaddr from 'ipaddr.js';
 
+import {MAX_NAME_LENGTH} from '../lan/announcedText';
 import {parseMacInput} from '../lan/macAddress';
 import {normalizeTypedText} from '../textInput';
 
-const MAX_NAME_LENGTH = 40;
 const MAX_ADDRESS_INPUT_LENGTH = 64;
 
 export function validateDeviceName(text) {

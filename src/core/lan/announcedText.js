@@ -1,11 +1,12 @@
 const MAX_TEXT_LENGTH = 255;
-const MAX_NAME_LENGTH = 64;
+export const MAX_NAME_LENGTH = 64;
 
 // Control characters, and direction marks that would reorder the text around a name.
 const UNPRINTABLE_CHARACTERS =
   /[\p{Cc}\u200e\u200f\u202a-\u202e\u2066-\u2069]/gu;
+// Some resolvers answer "bogon" for every private address.
 const PLACEHOLDER_NAME =
-  /^(localhost|unknown|none|\(none\)|null|_gateway|\*)$/i;
+  /^(bogon|localhost|unknown|none|\(none\)|null|_gateway|\*)$/i;
 const TRAILING_IDENTIFIER = /[0-9a-f]{8}(-?[0-9a-f]{4}){3}-?[0-9a-f]{12}$/i;
 
 /** Returns text from a device as one printable line, or `null` if it is empty, oversized or not a string. */

@@ -1,4 +1,5 @@
 import {runWithChildSignal, sleepFor} from '../cancellation';
+import {DNS_PORT} from '../dns/udpClient';
 import {getHostLabel} from './announcedText';
 import {
   buildReverseQuery,
@@ -6,7 +7,10 @@ import {
   parseDnsReply,
 } from './dnsPackets';
 import {browseServices} from './mdnsBrowse';
-import {listServiceObservations} from './mdnsObservations';
+import {
+  buildHostObservation,
+  listServiceObservations,
+} from './mdnsObservations';
 import {MDNS_SERVICE_TYPES} from './mdnsServiceTypes';
 import {buildNodeStatusQuery, parseNodeStatusReply} from './netbiosPackets';
 import {SOURCE_RANKS} from './sourceRanks';
@@ -19,7 +23,6 @@ import {
 import {runUdpQueries} from './udpQueries';
 import {fetchDescription} from './upnpDescription';
 
-const DNS_PORT = 53;
 const NETBIOS_PORT = 137;
 const MDNS_PORT = 5353;
 const MDNS_GROUP = '224.0.0.251';
@@ -119,13 +122,18 @@ function queryMdns({net, addresses, table, signal}) {
     ],
     parseReply: parseDnsReply,
     onReply(host, {hostNames, services}) {
-      services.forEach(service => addService(table, service));
+      for (const service of services) {
+        // A responder omits the A record when it does not fit in 512 bytes.
+        const hasAddress = service.addresses.length > 0;
+        addService(
+          table,
+          hasAddress ? service : {...service, addresses: [host]},
+        );
+      }
       for (const {ip, hostName} of hostNames) {
         unnamedAddresses.delete(ip);
         table.addObservation({
-          ip,
-          rank: SOURCE_RANKS.mdnsHost,
-          name: getHostLabel(hostName, ip),
+          ...buildHostObservation(ip, hostName),
           provesPresence: ip === host,
         });
       }
@@ -187,7 +195,7 @@ const SOURCES = [
 ];
 
 /**
- * Asks every discovery protocol about `scan.addresses` and records the answers in
+ * Queries `scan.addresses` with every discovery protocol and records the replies in
  * `scan.table`. A source that fails or hangs leaves the others running.
  */
 export function runDiscovery(scan) {

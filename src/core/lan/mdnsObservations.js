@@ -10,6 +10,8 @@ const AIRPLAY_SCREEN_FLAG = 0x80;
 const CAST_VIDEO_OUTPUT_FLAG = 0x01;
 const APPLE_MODEL_PATTERN =
   /^(AppleTV|AudioAccessory|iMac|iPad|iPhone|Mac|Watch)[A-Za-z]*\d+,\d+$/;
+// Android chooses a host name such as "Android-2" or "Android_K3J9X2QM" again for each connection.
+const TEMPORARY_HOST_PATTERN = /^Android(-\d+|_\w+)?$/;
 const TYPES_BY_HOMEKIT_CATEGORY = {
   17: 'camera',
   18: 'camera',
@@ -159,6 +161,14 @@ const READERS_BY_SERVICE_TYPE = {
   '_rfb._tcp': describeComputer,
 };
 
+export function buildHostObservation(ip, hostName) {
+  const name = getHostLabel(hostName, ip);
+  const rank = TEMPORARY_HOST_PATTERN.test(name ?? '')
+    ? SOURCE_RANKS.temporaryMdnsHost
+    : SOURCE_RANKS.mdnsHost;
+  return {ip, rank, name};
+}
+
 /** Returns what an mDNS service says about the device at each of its `addresses`. */
 export function listServiceObservations({
   serviceType,
@@ -176,6 +186,6 @@ export function listServiceObservations({
   const mac = addresses.length === 1 ? fields?.mac : null;
   return addresses.flatMap(ip => [
     {ip, rank: genericService, ...fields, mac},
-    {ip, rank: SOURCE_RANKS.mdnsHost, name: getHostLabel(host, ip)},
+    buildHostObservation(ip, host),
   ]);
 }

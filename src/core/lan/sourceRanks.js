@@ -1,13 +1,14 @@
 /** When sources disagree about a field of a device, the highest rank wins. */
 export const SOURCE_RANKS = {
   tcpProbe: 0,
-  reverseDns: 1,
-  netbios: 2,
-  mdnsHost: 3,
-  genericService: 4,
-  ssdp: 5,
-  upnpDevice: 6,
-  upnpGateway: 7,
-  secondaryService: 8,
-  primaryService: 9,
+  temporaryMdnsHost: 1,
+  reverseDns: 2,
+  netbios: 3,
+  mdnsHost: 4,
+  genericService: 5,
+  ssdp: 6,
+  upnpDevice: 7,
+  upnpGateway: 8,
+  secondaryService: 9,
+  primaryService: 10,
 };

@@ -16,6 +16,9 @@ const RELEASE_INTERVAL_MS = 35;
 const KNOWN_ADDRESS_DELAY_MS = 50;
 const MAX_RETRIED_KNOWN_ADDRESSES = 32;
 
+// Both passes of reverse DNS have been sent by then, however soon the sweep ends.
+const NAMED_ADDRESS_DELAY_MS = 4000;
+
 // With 253 sweep probes, this many more still end within nine timeouts (7.2 s).
 const MAX_NAMED_ADDRESS_PROBES = 18;
 
@@ -31,8 +34,8 @@ export function createTcpSweep(
   {addresses, ports, table, onAddressChecked, signal},
 ) {
   const connectionLimit = pLimit(MAX_CONNECTIONS);
-  // Probes wait in these two queues first. A suggested address thus overtakes the
-  // bulk of the sweep, and a request passed to limitConnection overtakes both.
+  // Probes wait in these two queues first. A suggested address thus has priority over
+  // the bulk of the sweep, and a request passed to limitConnection over both.
   const bulkLimit = pLimit(MAX_CONNECTIONS);
   const suggestionLimit = pLimit(MAX_CONNECTIONS);
   const addressChecks = new Map();
@@ -109,7 +112,8 @@ export function createTcpSweep(
   }
 
   async function retryNamedAddresses(knownAddresses) {
-    // Resolves when the last bulk probe has started, so that the names are in.
+    await sleepFor(NAMED_ADDRESS_DELAY_MS, signal);
+    // Resolves when the last bulk probe has started.
     await bulkLimit(() => {});
     const namedAddresses = addresses.filter(
       ip => table.hasName(ip) && isSilent(ip) && !knownAddresses.includes(ip),

@@ -1,4 +1,4 @@
-// Registered names that the rules below would not turn into the brand on the box.
+// Registered names that the rules below would not turn into the consumer brand.
 const BRANDS = [
   [/^asus/i, 'ASUS'],
   [/^avm\b/i, 'AVM'],
