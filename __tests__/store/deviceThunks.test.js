@@ -45,6 +45,14 @@ async function launchStore({
   };
 }
 
+async function relaunchWithoutPremium(services) {
+  await entitlementRecord.write(
+    services.keyValueStore,
+    entitlementRecord.defaultValue,
+  );
+  return launchStore({services});
+}
+
 async function saveScans({dispatch}, scanCount) {
   for (let dayNumber = 1; dayNumber <= scanCount; dayNumber += 1) {
     await dispatch(saveScan(createScan(dayNumber, [NAS])));
@@ -63,11 +71,7 @@ test('Premium keeps the newest 50 scans', async () => {
 test('after a lapse of Premium a new scan replaces only the oldest', async () => {
   const {services, dispatch} = await launchStore({samples: ['premium']});
   await saveScans({dispatch}, 5);
-  await entitlementRecord.write(
-    services.keyValueStore,
-    entitlementRecord.defaultValue,
-  );
-  const store = await launchStore({services});
+  const store = await relaunchWithoutPremium(services);
 
   await store.dispatch(saveScan(createScan(6, [NAS])));
 
@@ -140,6 +144,34 @@ test('an alias does not appear on another network with the same addresses', asyn
   await store.dispatch(saveScan(createScan(2, [NAS, createRouter('uuid:b')])));
 
   expect(store.getDevices().map(device => device.alias)).toEqual([null, null]);
+});
+
+test('an alias survives a router reboot that changes its UPnP identifier', async () => {
+  const store = await launchStore({samples: ['premium']});
+  const devices = [NAS, createFoundDevice(6, {name: 'TV'})];
+  await store.dispatch(
+    saveScan(createScan(1, [...devices, createRouter('uuid:a')])),
+  );
+  await store.dispatch(updateDevice(store.getDevices()[0], {alias: 'Photos'}));
+
+  await store.dispatch(
+    saveScan(createScan(2, [...devices, createRouter('uuid:b')])),
+  );
+
+  expect(store.getDevices()[0].alias).toBe('Photos');
+});
+
+test('an alias survives a lapse of Premium and the pruning of every scan with its device', async () => {
+  const {services, dispatch, getDevices} = await launchStore({
+    samples: ['premium'],
+  });
+  await dispatch(saveScan(createScan(0, [createFoundDevice(9)])));
+  await dispatch(updateDevice(getDevices()[0], {alias: 'Desk'}));
+  const store = await relaunchWithoutPremium(services);
+
+  await saveScans(store, 4);
+
+  expect(store.getDevices().map(device => device.alias)).toContain('Desk');
 });
 
 test('the free tier cannot store an alias', async () => {

@@ -8,6 +8,7 @@ export function createFoundDevice(lastOctet, fields) {
     ip: `192.168.1.${lastOctet}`,
     role: null,
     name: null,
+    otherNames: [],
     mac: null,
     ...fields,
   };

@@ -3,7 +3,7 @@ import moment from 'moment';
 import {buildScanSession} from '../../src/core/devices/scanHistory';
 import {mergeScan} from '../../src/core/devices/scanMerge';
 import {inferDeviceType} from '../../src/core/lan/deviceTypes';
-import {getScanRange} from '../../src/core/lan/subnet';
+import {getLastOctet, getScanRange} from '../../src/core/lan/subnet';
 import {writeScan} from '../../src/storage/scans';
 import {wakeTargetsRecord} from '../../src/storage/wakeTargets';
 import {HOME_WIFI} from '../fakeConnection';
@@ -13,7 +13,14 @@ const NAS_MAC = '00:11:32:7a:4c:10';
 const DESKTOP_MAC = '04:d9:f5:3b:82:e7';
 
 function createDevice(lastOctet, name, type, fields) {
-  return {ip: `192.168.1.${lastOctet}`, role: null, name, type, ...fields};
+  return {
+    ip: `192.168.1.${lastOctet}`,
+    role: null,
+    name,
+    otherNames: [],
+    type,
+    ...fields,
+  };
 }
 
 // What a scan of the simulated home network finds.
@@ -52,12 +59,9 @@ function listFullSubnetDevices() {
       ({ip, leaseName}) =>
         leaseName && !HOME_DEVICES.some(device => device.ip === ip),
     )
-    .map(({ip, leaseName}) => ({
-      ip,
-      role: null,
-      name: leaseName,
-      type: inferDeviceType(leaseName),
-    }));
+    .map(({ip, leaseName}) =>
+      createDevice(getLastOctet(ip), leaseName, inferDeviceType(leaseName)),
+    );
   return [...HOME_DEVICES, ...otherDevices];
 }
 

@@ -25,6 +25,7 @@ const portResultSchema = v.object({
 
 const deviceSchema = v.object({
   ...deviceSnapshotSchema.entries,
+  otherNames: v.array(v.string()),
   model: nullableTextSchema,
   alias: nullableTextSchema,
   typedMac: nullableTextSchema,

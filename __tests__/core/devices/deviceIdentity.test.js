@@ -25,7 +25,7 @@ test.each([
     [6, {name: 'ATTIC-NAS'}],
   ],
   [
-    'an address when the name was not heard',
+    'an address when no name was received',
     [5, {name: 'Printer', mac: MAC_A}],
     [5],
   ],
@@ -33,6 +33,16 @@ test.each([
     'an address whose typed MAC is another interface',
     [5, {typedMac: MAC_A}],
     [5, {mac: MAC_B}],
+  ],
+  [
+    'an address under its lower-ranked name',
+    [5, {name: 'Printer', otherNames: ['BRN01']}],
+    [5, {name: 'BRN01'}],
+  ],
+  [
+    'an address that gained a higher-ranked name',
+    [5, {name: 'BRN01'}],
+    [5, {name: 'Printer', otherNames: ['BRN01']}],
   ],
   ['this phone at a new address', [5, {role: 'phone'}], [6, {role: 'phone'}]],
 ])('matchDevices recognises %s', (_, knownArguments, foundArguments) => {
@@ -49,6 +59,16 @@ test.each([
     'a name with another MAC',
     [5, {name: 'Plug', mac: MAC_A}],
     [6, {name: 'Plug', mac: MAC_B}],
+  ],
+  [
+    'an address that shares only a lower-ranked name',
+    [5, {name: 'Work phone', otherNames: ['iPhone']}],
+    [5, {name: 'Guest phone', otherNames: ['iPhone']}],
+  ],
+  [
+    'a lower-ranked name at a new address',
+    [5, {name: 'Work phone', otherNames: ['iPhone']}],
+    [6, {name: 'iPhone'}],
   ],
   ['an unnamed device at a new address', [5], [6]],
   [
@@ -78,11 +98,21 @@ test('matchDevices follows two devices that swap addresses', () => {
   expect(found.map(device => matches.get(device))).toEqual(known);
 });
 
-test('matchDevices tells devices that share a name apart by address', () => {
+test('matchDevices distinguishes devices that share a name by address', () => {
   const known = createFoundDevice(6, {name: 'iPhone'});
   const found = [5, 6].map(octet => createFoundDevice(octet, {name: 'iPhone'}));
 
   expect([...matchDevices(found, [known])]).toEqual([[found[1], known]]);
+});
+
+test('matchDevices treats a name as shared when another device has it in otherNames', () => {
+  const known = [
+    createFoundDevice(5, {name: 'Work phone', otherNames: ['iPhone']}),
+    createFoundDevice(6, {name: 'iPhone'}),
+  ];
+  const found = createFoundDevice(5, {name: 'iPhone'});
+
+  expect(matchDevices([found], known).get(found)).toBe(known[0]);
 });
 
 test('matchDevices gives an address to its latest holder', () => {
@@ -103,6 +133,7 @@ test('matchDevices never gives one known device to two found devices', () => {
   const deviceArbitrary = fc.record({
     ip: fc.integer({min: 1, max: 6}).map(octet => `192.168.1.${octet}`),
     name: fc.constantFrom(null, 'a', 'b'),
+    otherNames: fc.subarray(['a', 'b', 'c']),
     mac: fc.constantFrom(null, MAC_A, MAC_B),
   });
 

@@ -25,6 +25,12 @@ test.each([
     HOME_DEVICES,
   ],
   ['an identifier appears and the devices match', null, 'uuid:a', HOME_DEVICES],
+  [
+    'the identifier changed but the devices did not',
+    'uuid:a',
+    'uuid:b',
+    HOME_DEVICES,
+  ],
 ])('a network is recognised when %s', (_, knownId, foundId, devices) => {
   const network = mergeScans([createRouter(knownId), ...HOME_DEVICES]);
   const scan = createScan(2, [createRouter(foundId), ...devices]);
@@ -33,7 +39,19 @@ test.each([
 });
 
 test.each([
-  ['the router has another identifier', 'uuid:a', 'uuid:b', HOME_DEVICES],
+  ['the identifier and the devices differ', 'uuid:a', 'uuid:b', OTHER_DEVICES],
+  [
+    'the identifier differs and only the names match',
+    'uuid:a',
+    'uuid:b',
+    [createFoundDevice(70, {name: 'NAS'}), createFoundDevice(71, {name: 'TV'})],
+  ],
+  [
+    'the identifier differs and only the addresses match',
+    'uuid:a',
+    'uuid:b',
+    [createFoundDevice(5), createFoundDevice(6)],
+  ],
   [
     'there is no identifier and the devices differ',
     'uuid:a',
@@ -70,4 +88,11 @@ test('a scan that lost the identifier prefers the network with its devices', () 
   const scan = createScan(2, [createRouter(null), ...HOME_DEVICES]);
 
   expect(findScannedNetwork([other, home], scan)).toBe(home);
+});
+
+test('a network without devices or an identifier is not taken for one that has both', () => {
+  const network = mergeScans([createRouter(null)]);
+  const scan = createScan(2, [createRouter('uuid:a'), ...HOME_DEVICES]);
+
+  expect(findScannedNetwork([network], scan)).toBeUndefined();
 });

@@ -49,10 +49,25 @@ test('firstSeen and lastSeen span the scans that found the device', () => {
   ]);
 });
 
-test('a name and MAC survive a scan that did not hear them', () => {
+test('a name and MAC survive a scan that did not receive them', () => {
   expect(mergeScans([NAS], [createFoundDevice(5)]).devices).toMatchObject([
     NAS,
   ]);
+});
+
+test('a name survives a scan that received only a lower-ranked one', () => {
+  const {devices} = mergeScans(
+    [{...TV, otherNames: ['tizen']}],
+    [{...TV, name: 'tizen'}],
+  );
+
+  expect(devices).toMatchObject([{name: 'TV', presence: 'present'}]);
+});
+
+test('a renamed device takes its new name', () => {
+  const {devices} = mergeScans([NAS], [{...NAS, name: 'Archive'}]);
+
+  expect(devices).toMatchObject([{name: 'Archive'}]);
 });
 
 test('merging a scan twice changes nothing', () => {

@@ -43,6 +43,15 @@ test('each field comes from the highest rank that has it', () => {
   expect(device).toMatchObject({name: 'Attic NAS', mac: '00:11:32:7a:4c:10'});
 });
 
+test('lower-ranked names are kept in otherNames', () => {
+  const [device] = listDevices([
+    {ip, rank: 1, name: 'nas'},
+    {ip, rank: 2, name: 'Attic NAS'},
+  ]);
+
+  expect(device.otherNames).toEqual(['nas']);
+});
+
 test('an announced vendor overrides the vendor of the MAC', () => {
   const [device] = listDevices([
     {ip, rank: 1, vendor: 'Sonos, Inc.', mac: '24:0a:c4:91:3f:5c'},

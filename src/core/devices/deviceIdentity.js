@@ -1,14 +1,19 @@
 // Each protocol spells a name its own way: "Attic NAS", "ATTIC-NAS", "attic_nas".
-function getNameKey({name}) {
+function getNameKey(name) {
   return name?.toLowerCase().replace(/[\s_'’-]/g, '');
 }
 
-// In order of strength. The router and the phone are recognised by their role.
-const KEY_GETTERS = [
-  device => device.role,
-  device => device.mac ?? device.typedMac,
-  getNameKey,
-];
+export function listNames({name, otherNames}) {
+  return name ? [name, ...otherNames] : [];
+}
+
+function listNameKeys(device) {
+  return listNames(device).map(getNameKey);
+}
+
+function hasName(device, name) {
+  return listNameKeys(device).includes(getNameKey(name));
+}
 
 function areBothSetAndDifferent(first, second) {
   return Boolean(first && second) && first !== second;
@@ -22,20 +27,25 @@ function hasHardwareConflict(found, known) {
   );
 }
 
-function canMatchByIp(found, known) {
+// When its best source does not reply, a device is found under one of its `otherNames`.
+function hasNameConflict(found, known) {
   return (
-    found.ip === known.ip &&
-    !hasHardwareConflict(found, known) &&
-    !areBothSetAndDifferent(getNameKey(found), getNameKey(known))
+    Boolean(found.name && known.name) &&
+    !hasName(known, found.name) &&
+    !hasName(found, known.name)
   );
 }
 
-/** Maps each key to its device, or to `null` when several devices share the key. */
-function indexByUniqueKey(devices, getKey) {
+// One of `otherNames`, such as "iPhone", is too generic to identify a device at a new address.
+function hasSameName(found, known) {
+  return getNameKey(found.name) === getNameKey(known.name);
+}
+
+/** Maps each of `listKeys(device)` to its device, or to `null` when several devices share the key. */
+function indexByUniqueKey(devices, listKeys) {
   const index = new Map();
   for (const device of devices) {
-    const key = getKey(device);
-    if (key) {
+    for (const key of new Set(listKeys(device).filter(Boolean))) {
       index.set(key, index.has(key) ? null : device);
     }
   }
@@ -48,8 +58,8 @@ export function compareByLastSeenDescending(first, second) {
 
 /**
  * Returns a one-to-one `Map` from each of `foundDevices` that is recognised to its
- * entry in `knownDevices`. It matches by MAC, then by unique name, then by IP
- * when neither MAC nor name conflicts.
+ * entry in `knownDevices`. It matches by role (router or phone), then by MAC, then by
+ * unique name, then by IP when neither MAC nor name conflicts.
  */
 export function matchDevices(foundDevices, knownDevices) {
   const matches = new Map();
@@ -62,21 +72,34 @@ export function matchDevices(foundDevices, knownDevices) {
     unmatchedKnown.delete(known);
   }
 
-  for (const getKey of KEY_GETTERS) {
-    const knownByKey = indexByUniqueKey(unmatchedKnown, getKey);
-    for (const [key, found] of indexByUniqueKey(unmatchedFound, getKey)) {
+  function matchByUniqueKey(listKeys, canMatch = () => true) {
+    const knownByKey = indexByUniqueKey(unmatchedKnown, listKeys);
+    for (const [key, found] of indexByUniqueKey(unmatchedFound, listKeys)) {
       const known = knownByKey.get(key);
-      if (found && known && !hasHardwareConflict(found, known)) {
+      if (
+        unmatchedFound.has(found) &&
+        unmatchedKnown.has(known) &&
+        !hasHardwareConflict(found, known) &&
+        canMatch(found, known)
+      ) {
         addMatch(found, known);
       }
     }
   }
 
+  matchByUniqueKey(({role}) => [role]);
+  matchByUniqueKey(({mac, typedMac}) => [mac ?? typedMac]);
+  matchByUniqueKey(listNameKeys, hasSameName);
+
   // Several known devices can have had one address; the latest holder wins.
-  const foundByIp = indexByUniqueKey(unmatchedFound, device => device.ip);
+  const foundByIp = indexByUniqueKey(unmatchedFound, ({ip}) => [ip]);
   for (const known of [...unmatchedKnown].sort(compareByLastSeenDescending)) {
     const found = foundByIp.get(known.ip);
-    if (unmatchedFound.has(found) && canMatchByIp(found, known)) {
+    if (
+      unmatchedFound.has(found) &&
+      !hasHardwareConflict(found, known) &&
+      !hasNameConflict(found, known)
+    ) {
       addMatch(found, known);
     }
   }

@@ -1,5 +1,7 @@
 import {matchDevices} from './deviceIdentity';
 
+const MIN_UNMOVED_DEVICE_COUNT = 2;
+
 /** Returns those of `networks` that have this `subnet` and `gateway`. */
 export function filterNetworksByAddress(networks, {subnet, gateway}) {
   return networks.filter(
@@ -12,22 +14,53 @@ export function getRouterId(scan) {
   return scan.devices.find(device => device.role === 'router')?.upnpId ?? null;
 }
 
+/** Matches the devices of `scan` and `network` that pass `isEvidence`. */
+function measureOverlap(network, scan, isEvidence) {
+  const foundDevices = scan.devices.filter(isEvidence);
+  const knownDevices = network.devices.filter(isEvidence);
+  const matches = [...matchDevices(foundDevices, knownDevices)];
+  // A network without devices, such as an isolated guest Wi-Fi, must not match every scan.
+  const knownCount = Math.max(knownDevices.length, 1);
+  const maxMatchCount = Math.min(foundDevices.length, knownCount);
+  return {matches, isSimilar: matches.length >= maxMatchCount / 2};
+}
+
 // Every network has a router and this phone, so neither is evidence.
-function measureOverlap(network, scan) {
-  const foundDevices = scan.devices.filter(device => !device.role);
-  const knownDevices = network.devices.filter(device => !device.role);
-  const matchCount = matchDevices(foundDevices, knownDevices).size;
-  const maxMatchCount = Math.min(foundDevices.length, knownDevices.length);
-  return {matchCount, isSimilar: matchCount >= maxMatchCount / 2};
+function isPeer(device) {
+  return !device.role;
+}
+
+function isIdentifiablePeer(device) {
+  return isPeer(device) && Boolean(device.name ?? device.mac);
+}
+
+function isSameNetwork(network, scan) {
+  const routerId = getRouterId(scan);
+  if (routerId === network.routerId) {
+    return true;
+  }
+  if (!routerId || !network.routerId) {
+    return measureOverlap(network, scan, isPeer).isSimilar;
+  }
+  // A family's phones also appear on other networks, but not at the same addresses.
+  const {matches, isSimilar} = measureOverlap(
+    network,
+    scan,
+    isIdentifiablePeer,
+  );
+  const unmovedMatches = matches.filter(
+    ([found, known]) => found.ip === known.ip,
+  );
+  return isSimilar && unmovedMatches.length >= MIN_UNMOVED_DEVICE_COUNT;
 }
 
 /**
  * Returns the network that `scan` ran on, or `undefined` for a new one.
  * `networks` is ordered newest first, which breaks ties.
  *
- * Many homes share a subnet and gateway, and the router's UPnP identifier tells
- * them apart. Its reply can be lost, so when only one side has an identifier, at
- * least half of the devices must match.
+ * Many homes share a subnet and gateway, and the router's UPnP identifier
+ * distinguishes them. Its reply can be lost, and some routers generate a new one at
+ * each boot, so without an equal identifier the devices decide.
  */
 export function findScannedNetwork(networks, scan) {
   const routerId = getRouterId(scan);
@@ -36,10 +69,9 @@ export function findScannedNetwork(networks, scan) {
   if (routerId && exactMatch) {
     return exactMatch;
   }
-  const [bestCandidate] = candidates
-    .filter(network => !routerId || !network.routerId)
-    .map(network => ({network, ...measureOverlap(network, scan)}))
-    .filter(({network, isSimilar}) => isSimilar || network === exactMatch)
-    .sort((first, second) => second.matchCount - first.matchCount);
-  return bestCandidate?.network;
+  const countMatches = network =>
+    measureOverlap(network, scan, isPeer).matches.length;
+  return candidates
+    .filter(network => isSameNetwork(network, scan))
+    .sort((first, second) => countMatches(second) - countMatches(first))[0];
 }

@@ -1,8 +1,8 @@
-import {matchDevices} from './deviceIdentity';
+import {listNames, matchDevices} from './deviceIdentity';
 import {findScannedNetwork, getRouterId} from './networkIdentity';
 
 // One instance, so that an unchanged device is shallowly equal between merges.
-const NO_PORT_RESULTS = [];
+const EMPTY_ARRAY = [];
 
 // Ids derive from the scan, so merging a running scan again yields the same ids.
 function createNetwork({id, subnet, gateway}) {
@@ -13,25 +13,33 @@ function createDevice({ip}, {startedAt}) {
   return {
     id: `${Date.parse(startedAt)}-${ip}`,
     name: null,
+    otherNames: EMPTY_ARRAY,
     mac: null,
     vendor: null,
     model: null,
     type: null,
     alias: null,
     typedMac: null,
-    portResults: NO_PORT_RESULTS,
+    portResults: EMPTY_ARRAY,
     firstSeen: startedAt,
   };
 }
 
-/** A detail that `found` lacks keeps its known value, since any reply can be lost. */
+function hasNewName(found, known) {
+  const knownNames = listNames(known);
+  return listNames(found).some(name => !knownNames.includes(name));
+}
+
+/** A field that `found` lacks keeps its known value, since any reply can be lost. */
 function mergeDevice(known, found, {startedAt, isBaseline}) {
   const isNew = !isBaseline && !found.role && known.firstSeen === startedAt;
+  const {name, otherNames} = hasNewName(found, known) ? found : known;
   return {
     ...known,
     ip: found.ip,
     role: found.role,
-    name: found.name ?? known.name,
+    name,
+    otherNames,
     mac: found.mac ?? known.mac,
     vendor: found.vendor ?? known.vendor,
     model: found.model ?? known.model,

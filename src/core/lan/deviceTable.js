@@ -3,6 +3,8 @@ import {inferDeviceType} from './deviceTypes';
 import {getMacVendor} from './macVendor';
 import {shortenVendorName} from './vendorName';
 
+const MAX_NAME_COUNT = 8;
+
 /** Equal ranks compare by value, so the result does not depend on the order of replies. */
 function isBetterFact(fact, currentFact) {
   if (!currentFact || fact.rank > currentFact.rank) {
@@ -11,7 +13,7 @@ function isBetterFact(fact, currentFact) {
   return fact.rank === currentFact.rank && fact.value < currentFact.value;
 }
 
-function buildDevice({ip, facts}, fixedType) {
+function buildDevice({ip, facts, names}, fixedType) {
   const getValue = field => facts[field]?.value ?? null;
   const name = getValue('name');
   const mac = getValue('mac');
@@ -25,7 +27,9 @@ function buildDevice({ip, facts}, fixedType) {
     inferDeviceType(name) ??
     inferDeviceType(vendor) ??
     getValue('fallbackType');
-  return {ip, name, mac, vendor, type, model, upnpId: getValue('upnpId')};
+  const otherNames = [...names].filter(other => other !== name).sort();
+  const upnpId = getValue('upnpId');
+  return {ip, name, otherNames, mac, vendor, type, model, upnpId};
 }
 
 function cleanFields({name, model, vendor, ...otherFields}, ip) {
@@ -44,7 +48,7 @@ function cleanFields({name, model, vendor, ...otherFields}, ip) {
  */
 export function createDeviceTable({addresses, fixedTypes, onDevice}) {
   const entries = new Map(
-    addresses.map(ip => [ip, {ip, facts: {}, device: null}]),
+    addresses.map(ip => [ip, {ip, facts: {}, names: new Set(), device: null}]),
   );
 
   function publishDevice(entry) {
@@ -65,7 +69,11 @@ export function createDeviceTable({addresses, fixedTypes, onDevice}) {
     if (!entry) {
       return;
     }
-    for (const [field, value] of Object.entries(cleanFields(fields, ip))) {
+    const cleanedFields = cleanFields(fields, ip);
+    if (cleanedFields.name && entry.names.size < MAX_NAME_COUNT) {
+      entry.names.add(cleanedFields.name);
+    }
+    for (const [field, value] of Object.entries(cleanedFields)) {
       if (value && isBetterFact({rank, value}, entry.facts[field])) {
         entry.facts[field] = {rank, value};
       }

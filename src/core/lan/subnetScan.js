@@ -79,8 +79,9 @@ async function scanAddresses(
 
 /**
  * Finds the devices on the phone's subnet, including the phone. Resolves
- * `[{ip, name, mac, vendor, type, model, upnpId}]` in address order, with `null` for
- * an unknown field. A failing source is skipped; only `signal` rejects the scan.
+ * `[{ip, name, otherNames, mac, vendor, type, model, upnpId}]` in address order, with
+ * `null` for an unknown field. `otherNames` are those that `name` outranks.
+ * A failing source is skipped; only `signal` rejects the scan.
  *
  * @param options.knownIps Addresses from earlier scans, most recently seen first.
  * @param options.onDevice Receives a device when it is found and when it changes.
