@@ -20,6 +20,14 @@ test('services appear under their kind with host and port while it runs', async 
   expect(screen.getByText('attic-nas.local:445')).toBeOnTheScreen();
 });
 
+test('the services found so far stay listed after Stop', async () => {
+  await runBrowser({durationMs: 500});
+
+  await press('Stop');
+
+  expect(screen.getByText('attic-nas.local:445')).toBeOnTheScreen();
+});
+
 test('a service expands to its TXT records', async () => {
   await runBrowser();
 

@@ -22,6 +22,10 @@ const serviceSchema = v.object({
   txt: v.fallback(v.record(v.string(), v.fallback(v.string(), '')), {}),
 });
 
+export function getServiceKey({name, serviceType}) {
+  return `${name}.${serviceType}`;
+}
+
 function browseServiceType(net, {serviceType, kind, onService, signal}) {
   assertNotAborted(signal);
   return runWithChildSignal(signal, browseSignal => {
@@ -43,14 +47,14 @@ function browseServiceType(net, {serviceType, kind, onService, signal}) {
 
 /**
  * Browses every type in `MDNS_SERVICE_TYPES` with the system's mDNS client.
- * `onService` fires when an instance is found or changes; `serviceType` and `name`
- * identify it. Rejects only if every browse fails without a result.
+ * `onService` fires when an instance is found or changes; `getServiceKey`
+ * identifies it. Rejects only if every browse fails without a result.
  */
 export async function browseServices(net, {onService, signal} = {}) {
   const services = new Map();
 
   function addService(service) {
-    const key = `${service.name}.${service.serviceType}`;
+    const key = getServiceKey(service);
     if (JSON.stringify(service) !== JSON.stringify(services.get(key))) {
       services.set(key, service);
       onService?.(service);

@@ -4,27 +4,10 @@ import {useSelector} from 'react-redux';
 import {JoinWifiScreen} from '../../../components/JoinWifiScreen';
 import {ToolFrame} from '../../../components/ToolFrame';
 import {VerdictCard} from '../../../components/VerdictCard';
-import {browseServices} from '../../../core/lan/mdnsBrowse';
-import {useNetworkTask} from '../../../hooks/useNetworkTask';
 import {selectConnection} from '../../../store/connectionSlice';
-import {
-  formatEndpoint,
-  formatTxtRecords,
-  getServiceKey,
-  groupServices,
-} from './serviceGroups';
+import {formatEndpoint, formatTxtRecords, groupServices} from './serviceGroups';
 import {ServiceList} from './ServiceList';
-
-function collectServices({net, signal, setProgress}) {
-  const servicesByKey = new Map();
-  return browseServices(net, {
-    signal,
-    onService(service) {
-      servicesByKey.set(getServiceKey(service), service);
-      setProgress([...servicesByKey.values()]);
-    },
-  });
-}
+import {useServiceBrowse} from './useServiceBrowse';
 
 function formatService(service) {
   return [
@@ -53,7 +36,7 @@ function getVerdict(t, services) {
 export function MdnsBrowserScreen() {
   const {t} = useTranslation();
   const {wifi} = useSelector(selectConnection);
-  const task = useNetworkTask('lan', collectServices);
+  const {task, foundServices} = useServiceBrowse();
 
   function formatResult(services) {
     const lines = groupServices(services).flatMap(group => [
@@ -75,22 +58,22 @@ export function MdnsBrowserScreen() {
     <ToolFrame
       title={title}
       task={task}
-      intro={{
-        icon: 'cast',
-        title: t('lanTools:mdns.introTitle'),
-        message: t('lanTools:mdns.introMessage'),
-        points: [
-          t('lanTools:mdns.points.media'),
-          t('lanTools:mdns.points.office'),
-          t('lanTools:mdns.points.details'),
-        ],
-      }}
+      intro={
+        foundServices.length === 0 && {
+          icon: 'cast',
+          title: t('lanTools:mdns.introTitle'),
+          message: t('lanTools:mdns.introMessage'),
+          points: [
+            t('lanTools:mdns.points.media'),
+            t('lanTools:mdns.points.office'),
+            t('lanTools:mdns.points.details'),
+          ],
+        }
+      }
       busyLabel={t('lanTools:mdns.running')}
       renderResult={services => <VerdictCard {...getVerdict(t, services)} />}
       formatResult={formatResult}>
-      {task.status !== 'failed' && (
-        <ServiceList services={task.result ?? task.progress ?? []} />
-      )}
+      {task.status !== 'failed' && <ServiceList services={foundServices} />}
     </ToolFrame>
   );
 }

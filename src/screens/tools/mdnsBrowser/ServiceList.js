@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {RowGroup} from '../../../components/RowGroup';
 import {SectionTitle} from '../../../components/SectionTitle';
-import {getServiceKey, groupServices} from './serviceGroups';
+import {getServiceKey} from '../../../core/lan/mdnsBrowse';
+import {groupServices} from './serviceGroups';
 import {ServiceRow} from './ServiceRow';
 
 export function ServiceList({services}) {

@@ -1,3 +1,5 @@
+import {getServiceKey} from '../../../core/lan/mdnsBrowse';
+
 // In display order.
 const KIND_ICONS = {
   video: 'cast',
@@ -10,10 +12,6 @@ const KIND_ICONS = {
   remoteAccess: 'terminal',
   device: 'devices',
 };
-
-export function getServiceKey({name, serviceType}) {
-  return `${name}.${serviceType}`;
-}
 
 /** Returns `[{kind, icon, services}]` for each kind in `services`. */
 export function groupServices(services) {
