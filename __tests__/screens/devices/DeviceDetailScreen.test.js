@@ -134,6 +134,15 @@ test('a typed MAC adds Wake and the vendor', async () => {
   expect(screen.getByText('Synology')).toBeOnTheScreen();
 });
 
+test('a copied MAC has no line-break characters', async () => {
+  const {clipboard} = await renderApp({samples: ['threeScans']});
+  await openDevice(/Attic NAS/);
+
+  await press('Copy MAC address');
+
+  expect(clipboard.copies).toMatchObject([{text: '00:11:32:7a:4c:10'}]);
+});
+
 test('a malformed MAC is refused with its format', async () => {
   await renderApp({samples: ['threeScans']});
   await openDevice(/Unnamed device/);

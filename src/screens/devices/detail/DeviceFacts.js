@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 
-import {Columns} from '../../../components/Columns';
 import {DetailRow} from '../../../components/DetailRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -9,7 +8,7 @@ import {MacRow} from './MacRow';
 
 export function DeviceFacts({device}) {
   const {t} = useTranslation();
-  const {formatDate, formatRelativeTime} = useFormatters();
+  const {formatDateTime} = useFormatters();
   const hasOtherName =
     device.name !== null && device.name !== getDeviceTitle(t, device);
 
@@ -20,18 +19,14 @@ export function DeviceFacts({device}) {
       )}
       <DetailRow isCopyable label={t('status:ipAddress')} value={device.ip} />
       <MacRow device={device} />
-      <Columns>
-        <DetailRow
-          label={t('devices:detail.firstSeen')}
-          value={formatDate(device.firstSeen)}
-          note={formatRelativeTime(device.firstSeen)}
-        />
-        <DetailRow
-          label={t('devices:detail.lastSeen')}
-          value={formatDate(device.lastSeen)}
-          note={formatRelativeTime(device.lastSeen)}
-        />
-      </Columns>
+      <DetailRow
+        label={t('devices:detail.firstSeen')}
+        value={formatDateTime(device.firstSeen)}
+      />
+      <DetailRow
+        label={t('devices:detail.lastSeen')}
+        value={formatDateTime(device.lastSeen)}
+      />
     </RowGroup>
   );
 }

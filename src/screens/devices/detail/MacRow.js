@@ -1,10 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {CopyIconButton} from '../../../components/CopyIconButton';
 import {DetailRow} from '../../../components/DetailRow';
 import {IconButton} from '../../../components/IconButton';
 import {validateMac} from '../../../core/devices/deviceInput';
 import {getEffectiveMac} from '../../../core/devices/knownDevices';
+import {insertColonBreaks} from '../../../core/insertColonBreaks';
 import {getMacInputProps} from '../macInputProps';
 import {EditFieldDialog} from './EditFieldDialog';
 
@@ -18,15 +20,17 @@ export function MacRow({device}) {
     <>
       <DetailRow
         label={t('devices:mac.label')}
-        value={mac}
+        value={mac && insertColonBreaks(mac)}
         note={mac ? null : t('devices:mac.unknown')}
-        isCopyable={mac !== null}
         actions={
-          <IconButton
-            icon="edit"
-            label={editLabel}
-            onPress={() => setIsEditing(true)}
-          />
+          <>
+            <IconButton
+              icon="edit"
+              label={editLabel}
+              onPress={() => setIsEditing(true)}
+            />
+            {mac && <CopyIconButton name={t('devices:mac.label')} text={mac} />}
+          </>
         }
       />
       {isEditing && (
