@@ -60,6 +60,35 @@ test('rows show a name, address and vendor while the scan is running', async () 
   );
 });
 
+test('a scan whose sweep has ended says that it is looking up names', async () => {
+  await renderApp({outcomes: {net: 'fullLan'}});
+
+  await startScan();
+  await advanceTime(1000);
+
+  expect(screen.getByText('Looking up names…')).toBeOnTheScreen();
+});
+
+test('a rescan without mDNS services keeps the names and tags nothing New', async () => {
+  const {net} = await renderApp();
+  await runScan();
+  jest.spyOn(net, 'browseMdns').mockResolvedValue();
+  const {openUdpSocket} = net;
+  net.openUdpSocket = async options => {
+    const {send, close} = await openUdpSocket(options);
+    return {
+      close,
+      send: datagram => datagram.host !== '224.0.0.251' && send(datagram),
+    };
+  };
+
+  await press('Scan again');
+  await advanceTime(SCAN_DURATION_MS);
+
+  expect(screen.queryByText('New')).toBeNull();
+  expect(getButton(/192\.168\.1\.23/)).toHaveTextContent(/Study Printer/);
+});
+
 test('the router and this phone are labelled', async () => {
   await renderApp();
 
@@ -161,6 +190,16 @@ test('stopping Search deeper returns to the stored scan', async () => {
 
   expect(screen.queryByText(/^Stopped early/)).toBeNull();
   expect(getButton('Search deeper')).toBeOnTheScreen();
+});
+
+test('an interrupted Search deeper does not label a new scan Try again', async () => {
+  const {appState} = await renderApp();
+  await runScan();
+  await press('Search deeper');
+
+  await switchOutcome(appState, 'background');
+
+  expect(getButton('Scan again')).toBeOnTheScreen();
 });
 
 test('Search deeper is withdrawn on another network', async () => {

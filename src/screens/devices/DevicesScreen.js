@@ -21,6 +21,11 @@ const RUN_LABEL_KEYS = {
   failed: 'common:actions.tryAgain',
 };
 
+function getRunLabelKey({status, canSearchDeeper}) {
+  // With `canSearchDeeper`, an idle or failed `status` is that of the deeper search.
+  return (!canSearchDeeper && RUN_LABEL_KEYS[status]) || 'devices:scan.again';
+}
+
 export function DevicesScreen({navigation}) {
   const {t} = useTranslation();
   const {wifi} = useSelector(selectConnection);
@@ -51,7 +56,7 @@ export function DevicesScreen({navigation}) {
   }
 
   const {status} = scan;
-  const runLabel = t(RUN_LABEL_KEYS[status] ?? 'devices:scan.again');
+  const runLabel = t(getRunLabelKey(scan));
   const footer = <RunButton task={scan} label={runLabel} onRun={scan.start} />;
   if (!network && !scan.isRunning) {
     return (

@@ -10,6 +10,23 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useFormatters} from '../../hooks/useFormatters';
 import {SPACING} from '../../theme/tokens';
 
+// The rest of the bar stands for the discovery protocols, which can outlast the sweep.
+const SWEEP_FRACTION = 0.9;
+
+function describeProgress(t, progress) {
+  if (!progress) {
+    return {text: t('devices:scan.running'), fraction: 0};
+  }
+  const {checkedCount, totalCount} = progress;
+  if (checkedCount === totalCount) {
+    return {text: t('devices:scan.resolvingNames'), fraction: SWEEP_FRACTION};
+  }
+  return {
+    text: t('devices:scan.progress', progress),
+    fraction: (SWEEP_FRACTION * checkedCount) / totalCount,
+  };
+}
+
 /** The device count of `network`, with the `status` and `progress` of `useDeviceScan`. */
 export function ScanStatusCard({network, status, progress}) {
   const {t} = useTranslation();
@@ -17,9 +34,7 @@ export function ScanStatusCard({network, status, progress}) {
   const title = t('devices:deviceCount', {
     count: network?.devices.filter(isPresent).length ?? 0,
   });
-  const progressText = progress
-    ? t('devices:scan.progress', progress)
-    : t('devices:scan.running');
+  const {text: progressText, fraction} = describeProgress(t, progress);
   useAnnouncement(
     {running: t('devices:scan.running'), succeeded: title}[status],
   );
@@ -42,14 +57,7 @@ export function ScanStatusCard({network, status, progress}) {
         </AppText>
       </View>
       {status === 'running' && (
-        <ProgressBar
-          label={t('devices:scan.running')}
-          fraction={
-            progress?.totalCount
-              ? progress.checkedCount / progress.totalCount
-              : 0
-          }
-        />
+        <ProgressBar label={t('devices:scan.running')} fraction={fraction} />
       )}
       {status === 'stopped' && (
         <Note tone="warning">{t('devices:scan.stopped')}</Note>
