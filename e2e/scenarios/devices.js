@@ -45,6 +45,14 @@ module.exports = [
     outcomes: {net: 'changedLan'},
     run: pressAfter(scanUntilTabletIsFound, 'common:actions.stop'),
   },
+  {
+    name: 'resolving-names',
+    outcomes: {net: 'fullLan'},
+    async run(app) {
+      await startScan(app);
+      await app.waitForText(app.t('devices:scan.resolvingNames'));
+    },
+  },
   {name: 'finished', run: runScan},
   {name: 'isolated', outcomes: {net: 'emptyLan'}, run: runScan},
   {name: 'full-subnet', outcomes: {net: 'fullLan'}, run: runScan},

@@ -73,6 +73,13 @@ module.exports = [
   {name: 'mdns-first-use', run: openMdnsBrowser},
   {name: 'mdns-running', run: browseUntil('lanTools:mdns.kinds.fileSharing')},
   {
+    name: 'mdns-stopped',
+    async run(app) {
+      await browseUntil('lanTools:mdns.kinds.fileSharing')(app);
+      await app.press(app.t('common:actions.stop'));
+    },
+  },
+  {
     name: 'mdns-result',
     isMain: true,
     async run(app) {
