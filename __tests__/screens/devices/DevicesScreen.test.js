@@ -169,6 +169,17 @@ test('opening a device does not stop the scan', async () => {
   expect(await listStoredScanIds(services)).toHaveLength(1);
 });
 
+test('a scan that finishes under History cancels a selection that it could prune', async () => {
+  await renderApp({samples: ['threeScans']});
+  await startScan();
+  await press('History');
+  await press('Compare two scans');
+
+  await advanceTime(SCAN_DURATION_MS);
+
+  expect(screen.queryByRole('button', {name: 'Show changes'})).toBeNull();
+});
+
 test('Search deeper adds a firewalled server to the same scan', async () => {
   const services = await renderApp();
   await runScan();

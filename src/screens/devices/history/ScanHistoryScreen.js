@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -23,6 +23,9 @@ export function ScanHistoryScreen({navigation}) {
   // `null` unless the user is choosing scans to compare.
   const [selectedIds, setSelectedIds] = useState(null);
   const isSelecting = selectedIds !== null;
+
+  // A scan that finishes meanwhile can prune a selected one.
+  useEffect(() => setSelectedIds(null), [summaries]);
 
   const openScan = useCallback(
     scanId => navigation.navigate(ROUTES.scanDetail, {scanId}),
