@@ -1,6 +1,6 @@
-import {useState} from 'react';
 import {Platform} from 'react-native';
 
+import {usePasswordVisibility} from '../hooks/usePasswordVisibility';
 import {TextField} from './TextField';
 import {VisibilityButton} from './VisibilityButton';
 
@@ -10,9 +10,11 @@ const VISIBLE_KEYBOARD_TYPE = Platform.select({
   default: 'ascii-capable',
 });
 
-/** A `TextField` for a password, with a button that masks it. */
+/** A `TextField` for a password, with a button that masks it. A prefilled one starts masked. */
 export function SecretField(fieldProps) {
-  const [isVisible, setIsVisible] = useState(true);
+  const [isVisible, setIsVisible] = usePasswordVisibility(
+    fieldProps.value === '',
+  );
   return (
     <TextField
       variant="password"

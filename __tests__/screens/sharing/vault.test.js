@@ -135,3 +135,11 @@ test('an earlier search does not hide a new entry', async () => {
 
   expect(screen.getByText('Studio')).toBeOnTheScreen();
 });
+
+test('the edit form starts with the saved password masked', async () => {
+  await renderApp({samples: ['oneNetwork']});
+
+  await openEntryOption('Maple House Guest', 'Edit network');
+
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+});

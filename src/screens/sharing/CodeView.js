@@ -9,13 +9,13 @@ import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {Surface} from '../../components/Surface';
 import {useAction} from '../../hooks/useAction';
+import {usePasswordVisibility} from '../../hooks/usePasswordVisibility';
 import {selectSettings, updateSettings} from '../../store/settingsSlice';
 import {SPACING} from '../../theme/tokens';
 import {ColorPresetPicker} from './ColorPresetPicker';
 import {PasswordRow} from './PasswordRow';
 import {PrintCardButton} from './PrintCardButton';
 import {useBrightnessBoost} from './useBrightnessBoost';
-import {usePasswordVisibility} from './usePasswordVisibility';
 import {WifiQrCode} from './WifiQrCode';
 
 /** The screen that a guest scans, for a saved or unsaved `network`. */

@@ -11,12 +11,12 @@ import {Screen} from '../../components/Screen';
 import {VerdictCard} from '../../components/VerdictCard';
 import {validateNetwork} from '../../core/wifi/validation';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {usePasswordVisibility} from '../../hooks/usePasswordVisibility';
 import {useServices} from '../../hooks/useServices';
 import {useNavigateWithDraft} from '../../hooks/useWifiDraft';
 import {ROUTES} from '../../navigation/routeNames';
 import {PasswordRow} from './PasswordRow';
 import {SaveNetworkButton} from './SaveNetworkButton';
-import {usePasswordVisibility} from './usePasswordVisibility';
 
 export function ScannedNetwork({network, onScanAgain}) {
   const {t} = useTranslation();
