@@ -74,6 +74,10 @@ async function captureScenario(browser, url, scenario, variant) {
     await app.page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, variant.name, `${scenario.name}.png`),
     });
+    if (scenario.hasFakeClock) {
+      // axe-core waits on timers, so it would never finish on a paused clock.
+      await app.page.clock.resume();
+    }
     const violations = variant.isAudited
       ? await findAccessibilityViolations(app.page)
       : [];
