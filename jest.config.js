@@ -1,5 +1,6 @@
 // Packages that publish ES modules or untranspiled source.
 const TRANSFORMED_PACKAGES = [
+  '@noble',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
