@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {sleepFor} from '../../../src/core/cancellation';
+import {delayMethod} from '../../support/delayMethod';
 import {
   readStoredEntitlement,
   saveAnotherNetwork,
@@ -27,13 +27,6 @@ async function buyWithOutcome(outcome) {
 }
 
 /** Keeps the store's sheet for `methodName` open for `durationMs`. */
-function delayRequest(billing, methodName, durationMs) {
-  const sendRequest = billing[methodName];
-  return jest
-    .spyOn(billing, methodName)
-    .mockImplementation(() => sleepFor(durationMs).then(sendRequest));
-}
-
 function listHeadings() {
   return screen.getAllByRole('heading').map(heading => heading.props.children);
 }
@@ -143,7 +136,7 @@ describe('Buy', () => {
 
   test('succeeds after the payment sheet stays open for a minute', async () => {
     const {billing} = await openPremium();
-    delayRequest(billing, 'buyPremium', 60000);
+    delayMethod(billing, 'buyPremium', 60000);
 
     await press('Buy Premium');
     await advanceTime(60000);
@@ -153,7 +146,7 @@ describe('Buy', () => {
 
   test('opens one payment sheet for a double tap', async () => {
     const {billing} = await openPremium();
-    const buyPremium = delayRequest(billing, 'buyPremium', 1000);
+    const buyPremium = delayMethod(billing, 'buyPremium', 1000);
 
     await press('Buy Premium');
     await press('Buy Premium');
@@ -163,7 +156,7 @@ describe('Buy', () => {
 
   test('completes after the user has left the screen', async () => {
     const services = await openPremium();
-    delayRequest(services.billing, 'buyPremium', 1000);
+    delayMethod(services.billing, 'buyPremium', 1000);
 
     await press('Buy Premium');
     await press('Back');
@@ -204,7 +197,7 @@ describe('Restore', () => {
     const {billing} = await openPremium({
       outcomes: {billing: 'ownedElsewhere'},
     });
-    delayRequest(billing, 'restore', 60000);
+    delayMethod(billing, 'restore', 60000);
 
     await press('Restore purchases');
     await advanceTime(60000);
