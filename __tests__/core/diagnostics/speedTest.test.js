@@ -68,6 +68,16 @@ test('runSpeedTest rejects with timeout when the link stalls midway', async () =
   await expect(runTest(net)).rejects.toMatchObject({code: 'timeout'});
 });
 
+test('runSpeedTest rejects an HTTP error that starts midway', async () => {
+  const net = createFakeNet();
+
+  const result = runTest(net, {
+    onProgress: ({bytes}) => bytes > 20e6 && net.setOutcome('http429'),
+  });
+
+  await expect(result).rejects.toMatchObject({code: 'rateLimited'});
+});
+
 test.each([
   ['timeout', 'timeout'],
   ['refused', 'refused'],

@@ -34,6 +34,15 @@ test('the wait for the next progress event does not lower the estimate', () => {
   );
 });
 
+test('a stream with one report is estimated at its mean rate', () => {
+  const reports = [
+    {timeMs: 0, byteCount: 0},
+    {timeMs: 7000, byteCount: 7e6},
+  ];
+
+  expect(estimateThroughput([reports], 9800).mbps).toBeCloseTo(STREAM_MBPS);
+});
+
 test('a stalled stream adds nothing to the estimate', () => {
   const {mbps} = estimateThroughput(
     [buildReports(5000), buildReports(500)],
@@ -43,14 +52,40 @@ test('a stalled stream adds nothing to the estimate', () => {
   expect(mbps).toBeCloseTo(STREAM_MBPS);
 });
 
-test('data held back across the end of the ramp-up moves the estimate by under 5%', () => {
-  const reports = buildReports(
-    3000,
-    timeMs => (timeMs > 300 && timeMs < 800 ? 300 : timeMs) * 1000,
+test('the estimate excludes a ramp-up that fills half of the test', () => {
+  const reports = buildReports(4000, timeMs =>
+    timeMs < 2000 ? timeMs ** 2 / 4 : (timeMs - 1000) * 1000,
   );
 
-  expect(estimateThroughput([reports], 3000).mbps).toBeLessThan(
-    STREAM_MBPS * 1.05,
+  expect(estimateThroughput([reports], 4000).mbps).toBeCloseTo(STREAM_MBPS);
+});
+
+test.each([
+  [300, 800],
+  [800, 1400],
+  [2400, Infinity],
+])(
+  'data that TCP buffers from %d to %d ms does not change the estimate',
+  (startMs, endMs) => {
+    const reports = buildReports(
+      3000,
+      timeMs => (timeMs > startMs && timeMs < endMs ? startMs : timeMs) * 1000,
+    );
+
+    expect(estimateThroughput([reports], 3000).mbps).toBeCloseTo(STREAM_MBPS);
+  },
+);
+
+test('a link that is idle half of the time is estimated at its mean rate', () => {
+  const reports = buildReports(
+    9000,
+    timeMs =>
+      (Math.floor(timeMs / 600) * 300 + Math.min(timeMs % 600, 300)) * 1000,
+  );
+
+  expect(estimateThroughput([reports], 9000).mbps).toBeCloseTo(
+    STREAM_MBPS / 2,
+    1,
   );
 });
 

@@ -7,13 +7,13 @@ import {estimateThroughput} from './throughput';
 export const MAX_SPEED_TEST_BYTES = 200e6;
 const MAX_DURATION_MS = 10000;
 // On a slow link an estimate looks stable well before it is accurate.
-const MIN_BYTES = 34e6;
+const MIN_BYTES = 32e6;
 // A faster link delivers MIN_BYTES before the bursts after packet loss average out.
 const FAST_LINK_MBPS = 120;
 const MIN_FAST_LINK_DURATION_MS = 4200;
 const MAX_STALL_MS = 3000;
 const CHECK_INTERVAL_MS = 100;
-// Leaves room for a timer that fires late.
+// The margin covers a timer that fires late.
 const LAST_CHECK_MS = MAX_DURATION_MS - 2 * CHECK_INTERVAL_MS;
 
 // The platform holds each response in native memory until it ends.

@@ -1,11 +1,12 @@
-// Android reports a download's progress at most this often.
-const MAX_REPORT_INTERVAL_MS = 100;
+const MIN_RAMP_UP_TIME_FRACTION = 0.2;
+const MAX_RAMP_UP_BYTE_FRACTION = 0.5;
+const GRID_INTERVAL_COUNT = 40;
 
-const RAMP_UP_FRACTION = 0.2;
-const FIT_INTERVAL_COUNT = 40;
-const MAX_STABLE_DEVIATION = 0.15;
+// An estimate is stable when it has barely changed since this fraction of the test.
+const EARLIER_ESTIMATE_FRACTION = 0.75;
+const MAX_STABLE_DEVIATION = 0.1;
 
-/** Returns the byte count at each of the ascending `timesMs`. */
+/** Returns a stream's byte count at each of the ascending `timesMs`. */
 function interpolateByteCounts(reports, timesMs) {
   let index = 0;
   return timesMs.map(timeMs => {
@@ -25,68 +26,87 @@ function interpolateByteCounts(reports, timesMs) {
   });
 }
 
-/** Returns the least-squares slope of evenly spaced `values`, per index. */
-function fitSlope(values) {
-  const middleIndex = (values.length - 1) / 2;
-  let covariance = 0;
-  let variance = 0;
-  values.forEach((value, index) => {
-    covariance += (index - middleIndex) * (value - values[0]);
-    variance += (index - middleIndex) ** 2;
-  });
-  return covariance / variance;
+/** Returns evenly spaced `{timeMs, byteCount}` points of the sum of `streams`. */
+function sampleTotals(streams, startMs, endMs) {
+  const timesMs = Array.from(
+    {length: GRID_INTERVAL_COUNT + 1},
+    (_, index) => startMs + ((endMs - startMs) * index) / GRID_INTERVAL_COUNT,
+  );
+  const countsByStream = streams.map(reports =>
+    interpolateByteCounts(reports, timesMs),
+  );
+  return timesMs.map((timeMs, index) => ({
+    timeMs,
+    byteCount: countsByStream.reduce((sum, counts) => sum + counts[index], 0),
+  }));
 }
 
 /**
- * After a lost packet TCP holds data back and then delivers it at once. A fitted
- * slope tolerates such a burst; the difference between two end points does not.
+ * Returns the time up to which a stream's byte count is known. Bytes since its last
+ * report are not counted yet, so neither is their time. A wait beyond the longest
+ * interval between its reports is a stall, and does count.
  */
-function getStreamMbps(reports, startMs, endMs) {
-  // Bytes since the last report are not counted yet, so neither is their time.
-  // Silence beyond one report interval is a stall, and does count.
-  const silentMs = Math.max(0, endMs - reports.at(-1).timeMs);
-  const durationMs =
-    endMs - startMs - Math.min(silentMs, MAX_REPORT_INTERVAL_MS);
-  if (durationMs <= 0) {
-    return 0;
-  }
-  const intervalMs = durationMs / FIT_INTERVAL_COUNT;
-  const timesMs = Array.from(
-    {length: FIT_INTERVAL_COUNT + 1},
-    (_, index) => startMs + index * intervalMs,
-  );
-  const bytesPerMs =
-    fitSlope(interpolateByteCounts(reports, timesMs)) / intervalMs;
-  return (bytesPerMs * 8) / 1000;
+function findReportedUntilMs(reports, nowMs) {
+  const maxIntervalMs = reports
+    .slice(1)
+    .map(({timeMs}, index) => timeMs - reports[index].timeMs)
+    .reduce((first, second) => Math.max(first, second), 0);
+  return Math.max(reports.at(-1).timeMs, nowMs - maxIntervalMs);
 }
 
-function getTotalMbps(streams, startMs, endMs) {
-  return streams.reduce(
-    (sum, reports) => sum + getStreamMbps(reports, startMs, endMs),
-    0,
+function getMbpsBetween(start, end) {
+  const bitCount = (end.byteCount - start.byteCount) * 8;
+  return bitCount > 0 ? bitCount / (end.timeMs - start.timeMs) / 1000 : 0;
+}
+
+/** The ramp-up ends when the rate first reaches its mean over the rest of the test. */
+function findRampUpEndMs(streams, endMs) {
+  const totals = sampleTotals(
+    streams,
+    endMs * MIN_RAMP_UP_TIME_FRACTION,
+    endMs,
   );
+  const last = totals.at(-1);
+  const maxRampUpBytes = last.byteCount * MAX_RAMP_UP_BYTE_FRACTION;
+  return totals.find(
+    (point, index) =>
+      point.byteCount >= maxRampUpBytes ||
+      getMbpsBetween(point, totals[index + 1]) >= getMbpsBetween(point, last),
+  ).timeMs;
+}
+
+/**
+ * After a lost packet TCP buffers what follows it, so the byte count lags behind the
+ * link, but never leads it. The link's rate is therefore the slope of the upper convex
+ * hull of `totals`. The minimum of the maxima selects the hull's edge at the midpoint.
+ */
+function getUpperHullMbps(totals) {
+  const firstHalf = totals.slice(0, GRID_INTERVAL_COUNT / 2);
+  const secondHalf = totals.slice(-GRID_INTERVAL_COUNT / 2);
+  return Math.min(
+    ...firstHalf.map(start =>
+      Math.max(...secondHalf.map(end => getMbpsBetween(start, end))),
+    ),
+  );
+}
+
+function getMbpsUntil(streams, endMs) {
+  const startMs = findRampUpEndMs(streams, endMs);
+  return getUpperHullMbps(sampleTotals(streams, startMs, endMs));
 }
 
 /**
  * Returns `{mbps, isStable}` at `nowMs`, without the ramp-up. Each of `streams` lists
  * cumulative `{timeMs, byteCount}` reports, of which the first is zero in both fields.
- * The estimate is stable when both halves of the measured period agree.
  */
 export function estimateThroughput(streams, nowMs) {
-  const firstByteMs = Math.min(
-    ...streams.map(reports => reports[1]?.timeMs ?? nowMs),
+  const endMs = Math.min(
+    ...streams.map(reports => findReportedUntilMs(reports, nowMs)),
   );
-  const transferMs = nowMs - firstByteMs;
-  const startMs = firstByteMs + transferMs * RAMP_UP_FRACTION;
-  const middleMs = (startMs + nowMs) / 2;
-
-  const mbps = getTotalMbps(streams, startMs, nowMs);
-  const deviationMbps = Math.abs(
-    getTotalMbps(streams, startMs, middleMs) -
-      getTotalMbps(streams, middleMs, nowMs),
-  );
+  const mbps = getMbpsUntil(streams, endMs);
+  const earlierMbps = getMbpsUntil(streams, endMs * EARLIER_ESTIMATE_FRACTION);
   return {
     mbps,
-    isStable: deviationMbps < mbps * MAX_STABLE_DEVIATION,
+    isStable: Math.abs(mbps - earlierMbps) < mbps * MAX_STABLE_DEVIATION,
   };
 }
