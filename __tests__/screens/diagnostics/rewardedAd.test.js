@@ -90,6 +90,69 @@ test('Go Premium opens the Premium screen', async () => {
   expect(screen.getByRole('button', {name: /^Restore/})).toBeOnTheScreen();
 });
 
+test('Premium bought from the sheet lifts the limit', async () => {
+  const services = await openLimitSheet();
+  await press('Go Premium');
+  await advanceTime(100);
+
+  await press(/^Buy/);
+  await advanceTime(1000);
+  await completeSpeedTest();
+
+  const {runs} = await readSpeedHistory(services);
+  expect(runs.map(run => run.viaAd)).toEqual(Array(6).fill(false));
+});
+
+test('a reward earned after midnight is kept until the free tests are used', async () => {
+  const services = await openTile('Speed', {
+    now: '2027-03-10T23:59:50',
+    samples: ['fiveSpeedTestsToday'],
+    outcomes: {ads: 'completed'},
+  });
+  await pressStart();
+  await advanceTime(15000);
+
+  await press(WATCH_AD_LABEL);
+  await advanceTime(SPEED_TEST_MS);
+
+  expect(screen.getByText('4 of 5 free tests left today')).toBeOnTheScreen();
+  expect((await readSpeedHistory(services)).hasUnusedReward).toBe(true);
+});
+
+test('declining mobile data after an ad keeps the reward', async () => {
+  await requestAd({ads: 'completed', connection: 'cellular'});
+
+  await press('Cancel');
+
+  expect(screen.getByText('Your extra test is ready')).toBeOnTheScreen();
+});
+
+test('a reward that cannot be stored survives a failed test', async () => {
+  const {keyValueStore, net} = await openLimitSheet({
+    ads: 'completed',
+    net: 'http429',
+  });
+  keyValueStore.setOutcome('writeFails');
+  await press(WATCH_AD_LABEL);
+  await advanceTime(SPEED_TEST_MS);
+  net.setOutcome('normal');
+
+  await completeSpeedTest();
+
+  expect(screen.getByText(/^Enough for 4K/)).toBeOnTheScreen();
+});
+
+test('a reward that was not stored still earns only one test', async () => {
+  const {keyValueStore} = await openLimitSheet({ads: 'completed'});
+  keyValueStore.setOutcome('writeFails');
+  await press(WATCH_AD_LABEL);
+  await advanceTime(SPEED_TEST_MS);
+
+  await pressStart();
+
+  expect(queryAdOffer()).toBeOnTheScreen();
+});
+
 test('the house ad earns a test after 15 seconds', async () => {
   const services = await requestAd({ads: 'houseAd'});
 

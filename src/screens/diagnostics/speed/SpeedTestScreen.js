@@ -27,7 +27,7 @@ export function SpeedTestScreen() {
   const {runs} = useStoredValue(selectSpeedHistory, loadSpeedHistory);
   const today = useLocalDate();
   const task = useSpeedTest();
-  const prompts = useStartPrompts(task.start);
+  const prompts = useStartPrompts(task);
   const {run, isSaved} = task.result ?? {};
   const maxSize = formatSize(MAX_SPEED_TEST_BYTES);
 

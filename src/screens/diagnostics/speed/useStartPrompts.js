@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
 
 import {getLocalDate} from '../../../core/diagnostics/speedHistory';
@@ -20,21 +20,29 @@ function isLimitReached(state) {
 }
 
 /**
- * Runs the steps between a tap on Start and `startTest()`: the daily limit, the
+ * Runs the steps between a tap on Start and `task.start()`: the daily limit, the
  * rewarded ad and the question about mobile data. `prompt` is `limit`, `cellular`
  * or `null`, and `adOutcome` is that of the last ad since Start.
  */
-export function useStartPrompts(startTest) {
+export function useStartPrompts(task) {
   const {ads, connection} = useServices();
   const {dispatch, getState} = useStore();
   const [prompt, setPrompt] = useState(null);
   const [adOutcome, setAdOutcome] = useState(null);
+  // An ad earns its test even if the reward cannot be stored.
+  const hasUnsavedRewardRef = useRef(false);
+
+  useEffect(() => {
+    if (task.result) {
+      hasUnsavedRewardRef.current = false;
+    }
+  }, [task.result]);
 
   function startUnlessCellular(connectionType) {
     if (connectionType === 'cellular') {
       setPrompt('cellular');
     } else {
-      startTest();
+      task.start();
     }
   }
 
@@ -42,8 +50,9 @@ export function useStartPrompts(startTest) {
     setAdOutcome(null);
     await dispatch(loadSpeedHistory());
     const {type} = await connection.getState();
+    const needsAd = isLimitReached(getState()) && !hasUnsavedRewardRef.current;
     // Offline, the test fails at once, so an ad would earn nothing.
-    if (type !== 'none' && isLimitReached(getState())) {
+    if (needsAd && type !== 'none') {
       setPrompt('limit');
     } else {
       startUnlessCellular(type);
@@ -54,8 +63,8 @@ export function useStartPrompts(startTest) {
     const outcome = await ads.showRewardedAd();
     setAdOutcome(outcome);
     if (outcome === 'completed') {
-      // The test is earned even if the reward cannot be stored for a retry.
-      await didResolve(dispatch(saveAdReward()));
+      const isSaved = await didResolve(dispatch(saveAdReward()));
+      hasUnsavedRewardRef.current = !isSaved;
       startUnlessCellular((await connection.getState()).type);
     }
   });
@@ -69,7 +78,7 @@ export function useStartPrompts(startTest) {
     closePrompt: () => setPrompt(null),
     acceptCellular() {
       setPrompt(null);
-      startTest();
+      task.start();
     },
   };
 }
