@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import japaneseText from '../../../src/i18n/locales/ja/health.json';
 import {
   completeHealthTest,
   HEALTH_TEST_MS,
@@ -41,6 +42,21 @@ test('on cellular, the advice is about the signal instead of the router', async 
   await completeHealthTest();
 
   expect(screen.getByText(/a stronger signal/)).toBeOnTheScreen();
+});
+
+test('the other failed sites are joined with the separator of the language', async () => {
+  const {net} = await openTile(japaneseText.tile.title, {
+    languageTags: ['ja-JP'],
+    outcomes: {net: 'googleAndNetflixBlocked'},
+  });
+  const {resolveHost} = net;
+  net.resolveHost = async request =>
+    request.host === 'www.apple.com' ? [] : resolveHost(request);
+
+  await press(japaneseText.start);
+  await advanceTime(HEALTH_TEST_MS);
+
+  expect(screen.getByText(/Apple、Netflix/)).toBeOnTheScreen();
 });
 
 test('the live chart marks a lost probe before the test ends', async () => {

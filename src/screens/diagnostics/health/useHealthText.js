@@ -42,7 +42,9 @@ export function useHealthText() {
     const verdict = getHealthVerdict(run);
     const values = {
       target: getTargetName(run.target),
-      others: run.otherFailedTargets?.map(getTargetName).join(', '),
+      others: run.otherFailedTargets
+        ?.map(getTargetName)
+        .join(t('health:siteSeparator')),
       ...countProbes(run.samples),
     };
     return {
