@@ -60,3 +60,9 @@ test.each([{connection: 'cellular'}, {permissions: 'localNetworkDenied'}])(
     expect(screen.queryByText('Your router')).toBeNull();
   },
 );
+
+test('a comparison on cellular gives no router settings', async () => {
+  await runTool(TOOL_NAME, {connection: 'cellular'});
+
+  expect(screen.queryByText('DNS server 1')).toBeNull();
+});

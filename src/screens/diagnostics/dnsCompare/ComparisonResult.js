@@ -17,7 +17,7 @@ const ADVICE_TONES = {
 
 export function ComparisonResult({comparison}) {
   const {t} = useTranslation();
-  const {advice, ranking, isLanDenied} = comparison;
+  const {advice, ranking, isCellular, isLanDenied} = comparison;
   const [fastest] = ranking;
   const timedResolvers = ranking.filter(({medianMs}) => medianMs !== null);
   const untimedResolvers = ranking.filter(({medianMs}) => medianMs === null);
@@ -54,7 +54,7 @@ export function ComparisonResult({comparison}) {
           {renderRows(untimedResolvers)}
         </>
       )}
-      {isRecommended && <ResolverSettings resolver={fastest} />}
+      {isRecommended && !isCellular && <ResolverSettings resolver={fastest} />}
       {isLanDenied && <AdviceList adviceIds={['allowLocalNetwork']} />}
     </>
   );

@@ -24,8 +24,11 @@ export function DnsCompareScreen() {
         languageTags: locale.getLanguageTags(),
         signal,
       });
-      const isLanDenied = connection.wifi !== null && !hasLanAccess;
-      return {...comparison, isLanDenied};
+      return {
+        ...comparison,
+        isCellular: connection.type === 'cellular',
+        isLanDenied: connection.wifi !== null && !hasLanAccess,
+      };
     },
   );
 

@@ -13,7 +13,7 @@ const BAR_HEIGHT = 10;
 const MIN_BAR_WIDTH_PCT = 3;
 
 /** A resolver's median, with a bar that is full at `maxMs`. Without a median it has no bar. */
-export function ResolverRow({resolver, maxMs, isFastest = false}) {
+export function ResolverRow({resolver, maxMs, isFastest}) {
   const {t} = useTranslation();
   const {colors, isSingleColumn} = useTheme();
   const {name, endpoint, outcome, lossNote} = describeResolver(t, resolver);
