@@ -2,13 +2,11 @@ import {HEALTH_TARGETS} from '../../config';
 import {
   assertNotAborted,
   runWithChildSignal,
-  sleepFor,
   waitForPromise,
 } from '../cancellation';
-import {didResolve} from '../didResolve';
 import {CodedError} from '../errors';
 import {inspectTls} from '../lookups/tlsInspection';
-import {HEALTH_INTERVAL_MS, runHealthTest} from './healthTest';
+import {runHealthTest} from './healthTest';
 import {summarizeSamples} from './sampleStatistics';
 
 const HANDSHAKE_TIMEOUT_MS = 2000;
@@ -20,7 +18,7 @@ const COMPARISON_SERIES = {probeCount: 5, intervalMs: 200};
 const MAX_COMPARISON_LOSS_PCT = 20;
 
 /**
- * A captive portal accepts connections in the target's place, but lacks its
+ * A captive portal accepts connections on the target's behalf, but lacks its
  * certificate. A failed handshake proves nothing and is left to the probes.
  */
 async function assertNotIntercepted(net, host, signal) {
@@ -36,29 +34,6 @@ async function assertNotIntercepted(net, host, signal) {
       `The certificate of host=${host} has problems=${problems}`,
     );
   }
-}
-
-function probeTarget(net, {host, onProgress, signal}) {
-  return runWithChildSignal(signal, childSignal => {
-    const rawSamples = [];
-    async function reportSample(sample) {
-      rawSamples.push(sample);
-      // A lost probe settles just as a later one is being timed. The delay keeps
-      // the render that follows `onProgress` out of that probe's round-trip time.
-      if (await didResolve(sleepFor(HEALTH_INTERVAL_MS / 2, childSignal))) {
-        // Summarised from the start, because a new minimum can reclassify a sample.
-        onProgress?.({
-          summary: summarizeSamples(rawSamples),
-          isComparing: false,
-        });
-      }
-    }
-    return runHealthTest(net, {
-      host,
-      onSample: reportSample,
-      signal: childSignal,
-    });
-  });
 }
 
 async function isTargetReachable(net, host, signal) {
@@ -90,9 +65,14 @@ async function findFailedTargetIds(net, targets, signal) {
  */
 export async function assessHealth(net, {target, onProgress, signal}) {
   await assertNotIntercepted(net, target.host, signal);
-  const summary = await probeTarget(net, {
+  const rawSamples = [];
+  const summary = await runHealthTest(net, {
     host: target.host,
-    onProgress,
+    onSample(sample) {
+      rawSamples.push(sample);
+      // Summarised from the start, because a new minimum can reclassify a sample.
+      onProgress?.({summary: summarizeSamples(rawSamples), isComparing: false});
+    },
     signal,
   });
   if (summary.lossPct < MIN_FAILED_TARGET_LOSS_PCT) {

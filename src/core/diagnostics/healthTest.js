@@ -16,7 +16,7 @@ async function resolveAddress(net, host, signal) {
     signal,
   });
   if (addresses.length === 0) {
-    throw new CodedError('dnsFailure', `host=${host} has no address`, {host});
+    throw new CodedError('dnsFailure', `host=${host} has no address`);
   }
   return addresses.find(address => !address.includes(':')) ?? addresses[0];
 }

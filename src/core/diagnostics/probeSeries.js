@@ -1,19 +1,7 @@
-import {runCancellable, runWithChildSignal} from '../cancellation';
+import {runWithChildSignal} from '../cancellation';
+import {runAtIntervals} from '../runAtIntervals';
 
 export const PROBE_TIMEOUT_MS = 2000;
-
-/** Calls `run(t)` at each offset in `offsetsMs`, whether or not earlier calls have settled. */
-function runAtOffsets(offsetsMs, signal, run) {
-  return runCancellable({signal}, (resolve, reject) => {
-    const timers = [];
-    const results = offsetsMs.map(async t => {
-      await new Promise(onElapsed => timers.push(setTimeout(onElapsed, t)));
-      return run(t);
-    });
-    Promise.all(results).then(resolve, reject);
-    return () => timers.forEach(timer => clearTimeout(timer));
-  });
-}
 
 /**
  * Times `probeCount` TCP connects to `address`, one every `intervalMs`, and
@@ -37,24 +25,26 @@ export function runProbeSeries(
   },
 ) {
   const answeredStatuses = requiresOpenPort ? ['open'] : ['open', 'refused'];
-  const offsetsMs = Array.from(
-    {length: probeCount},
-    (_, index) => index * intervalMs,
-  );
+
+  async function sendProbe(index, probeSignal) {
+    const {status, rttMs} = await net.probeTcp({
+      host: address,
+      port,
+      timeoutMs: PROBE_TIMEOUT_MS,
+      signal: probeSignal,
+    });
+    const sample = {
+      t: index * intervalMs,
+      rttMs: answeredStatuses.includes(status) ? rttMs : null,
+    };
+    onSample?.(sample);
+    return sample;
+  }
+
   return runWithChildSignal(signal, childSignal =>
-    runAtOffsets(offsetsMs, childSignal, async t => {
-      const {status, rttMs} = await net.probeTcp({
-        host: address,
-        port,
-        timeoutMs: PROBE_TIMEOUT_MS,
-        signal: childSignal,
-      });
-      const sample = {
-        t,
-        rttMs: answeredStatuses.includes(status) ? rttMs : null,
-      };
-      onSample?.(sample);
-      return sample;
-    }),
+    runAtIntervals(
+      {count: probeCount, intervalMs, signal: childSignal},
+      index => sendProbe(index, childSignal),
+    ),
   );
 }

@@ -1,4 +1,4 @@
-import {sleepFor} from '../cancellation';
+import {runAtIntervals} from '../runAtIntervals';
 import {getMedian} from '../statistics';
 
 // Keeps a series below the 20 queries a second that AdGuard Home allows by default.
@@ -15,13 +15,13 @@ export function createUncachedName(domain) {
  * covers answered lookups only, and is `null` without any.
  */
 export async function timeLookups({names, signal}, lookUp) {
-  const results = await Promise.all(
-    names.map(async (name, index) => {
-      await sleepFor(index * LOOKUP_INTERVAL_MS, signal);
-      const startedAt = performance.now();
-      const isAnswered = await lookUp(name);
-      return {isAnswered, durationMs: performance.now() - startedAt};
-    }),
+  const results = await runAtIntervals(
+    {count: names.length, intervalMs: LOOKUP_INTERVAL_MS, signal},
+    async index => {
+      const startMs = performance.now();
+      const isAnswered = await lookUp(names[index]);
+      return {isAnswered, durationMs: performance.now() - startMs};
+    },
   );
   const durationsMs = results
     .filter(({isAnswered}) => isAnswered)
