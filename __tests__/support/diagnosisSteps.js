@@ -1,5 +1,7 @@
 import {advanceTime, openTool, press, renderApp} from './renderApp';
-import {MAX_RUN_MS} from './scenarioNet';
+
+// Longer than the slowest run of any diagnosis tool.
+export const MAX_RUN_MS = 40000;
 
 /** Launches the app with the stand-ins' `outcomes` and opens `toolName`. Resolves the services. */
 export async function launchTool(toolName, outcomes) {

@@ -1,10 +1,11 @@
 import {REACHABILITY_TARGET} from '../../../src/config';
 import {runIpv6Test} from '../../../src/core/diagnostics/ipv6Test';
 import {CodedError} from '../../../src/core/errors';
-import {createScenarioNet, runOnFakeTimers} from '../../support/scenarioNet';
+import {createScenarioNet} from '../../support/scenarioNet';
+import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
 
 function runTest(outcome, getOverrides) {
-  return runOnFakeTimers(() =>
+  return settleOnFakeTimers(() =>
     runIpv6Test(createScenarioNet(outcome, getOverrides)),
   );
 }

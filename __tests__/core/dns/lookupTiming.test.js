@@ -1,10 +1,10 @@
 import {sleepFor} from '../../../src/core/cancellation';
 import {timeLookups} from '../../../src/core/dns/lookupTiming';
-import {runOnFakeTimers} from '../../support/scenarioNet';
+import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
 
 /** A `null` in `delaysMs` is a lookup that times out. */
 function timeDelays(delaysMs) {
-  return runOnFakeTimers(() =>
+  return settleOnFakeTimers(() =>
     timeLookups({names: Object.keys(delaysMs)}, async index => {
       await sleepFor(delaysMs[index] ?? 2000);
       return delaysMs[index] !== null;

@@ -3,10 +3,11 @@ import dnsPacket from 'dns-packet';
 import {HOME_WIFI} from '../../../dev/fakeConnection';
 import {DNS_TIMING_DOMAINS} from '../../../src/config';
 import {compareResolvers} from '../../../src/core/dns/resolverComparison';
-import {createScenarioNet, runOnFakeTimers} from '../../support/scenarioNet';
+import {createScenarioNet} from '../../support/scenarioNet';
+import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
 
 function runComparison(net, options) {
-  return runOnFakeTimers(() =>
+  return settleOnFakeTimers(() =>
     compareResolvers(net, {gateway: HOME_WIFI.gateway, ...options}),
   );
 }

@@ -1,7 +1,7 @@
 import dnsPacket from 'dns-packet';
 
 import {openDnsClient} from '../../../src/core/dns/udpClient';
-import {runOnFakeTimers} from '../../support/scenarioNet';
+import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
 
 const QUERY = {
   address: '192.0.2.53',
@@ -23,7 +23,7 @@ function encodeResponse(fields) {
 
 /** Sends `QUERY` to a server whose reply has the fields of `getReply(queryId)`. */
 function sendQuery(getReply) {
-  return runOnFakeTimers(async () => {
+  return settleOnFakeTimers(async () => {
     const client = await openDnsClient({
       openUdpSocket: async ({onMessage}) => ({
         send: async ({host, port, data}) =>

@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {launchTool, runTool} from '../../support/diagnosisSteps';
+import {launchTool, MAX_RUN_MS, runTool} from '../../support/diagnosisSteps';
 import {advanceTime, press, switchOutcome} from '../../support/renderApp';
-import {MAX_RUN_MS} from '../../support/scenarioNet';
 
 const FIGURE_PATTERN = /\d\sms|\d of 12 blocked/;
 const FAILURE_TITLES = {

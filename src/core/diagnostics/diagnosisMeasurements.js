@@ -63,8 +63,8 @@ export function sampleEndpoint(net, {endpoint, probeCount, signal}) {
 }
 
 /**
- * Times uncached lookups through the system resolver. Resolves `{medianMs,
- * hasLostLookup}`, where `medianMs` is `null` when the resolver does not work.
+ * Resolves the median time of uncached lookups through the system resolver, or
+ * `null` when the resolver does not work.
  */
 export async function timeSystemResolver(net, {signal}) {
   const lookUp = host => lookUpAddresses(net, {host, signal});
@@ -72,14 +72,11 @@ export async function timeSystemResolver(net, {signal}) {
   const addressLists = await Promise.all(DNS_TIMING_DOMAINS.map(lookUp));
   const resolvedCount = addressLists.filter(list => list?.length > 0).length;
   if (resolvedCount < DNS_TIMING_DOMAINS.length / 2) {
-    return {medianMs: null, hasLostLookup: true};
+    return null;
   }
-  const {medianMs, answeredCount, sentCount} = await timeLookups(
+  const {medianMs} = await timeLookups(
     {names: DNS_TIMING_DOMAINS.map(createUncachedName), signal},
     async name => (await lookUp(name)) !== null,
   );
-  return {
-    medianMs,
-    hasLostLookup: addressLists.includes(null) || answeredCount < sentCount,
-  };
+  return medianMs;
 }

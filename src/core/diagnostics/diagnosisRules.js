@@ -3,7 +3,7 @@ import {summarizeSamples} from './sampleStatistics';
 /** In the order that traffic depends on them. */
 export const STAGE_IDS = ['router', 'internet', 'dns', 'ipv6'];
 
-// The lowest values that earn each grade. Internet probes cross the Wi-Fi link too,
+// The lower threshold of each grade. Internet probes cross the Wi-Fi link too,
 // so the router's limits are the stricter: a Wi-Fi fault never grades better there.
 const PROBE_LIMITS = {
   router: {
@@ -22,7 +22,7 @@ const SYMPTOMS = {lossPct: 'unstable', avgMs: 'slow', jitterMs: 'unstable'};
 // The time of a lookup beyond one round trip to the internet.
 const DNS_DELAY_LIMITS_MS = {fair: 200, poor: 350};
 
-// Sampling error alone does not separate two series of 50 probes by this much.
+// Sampling error alone does not separate two series of 60 probes by this much.
 const DECISIVE_LOSS_GAP_PCT = 25;
 
 // The least share of a Wi-Fi fault that internet probes show. Loss has the most sampling error.
@@ -37,10 +37,6 @@ const IPV6_STAGES = {
   noRoute: {grade: 'ungraded', state: 'off'},
   broken: {grade: 'poor', state: 'broken'},
 };
-
-export function hasFault(stage) {
-  return FAULT_GRADES.includes(stage.grade);
-}
 
 /** `reason` says why the stage was not measured. */
 export function createSkippedStage(reason) {

@@ -12,14 +12,13 @@ import {
   gradeDns,
   gradeIpv6,
   gradeProbes,
-  hasFault,
   isRouterLimitingProbes,
 } from './diagnosisRules';
 import {checkIpv6Path} from './ipv6Test';
 
 const PROBE_COUNT = 10;
-// Ten probes miss a loss of 10% one time in three, which would blame the wrong link.
-const CONFIRMATION_PROBE_COUNT = 40;
+// Ten probes miss a loss of 10% one time in three, too often to name a cause.
+const CONFIRMATION_PROBE_COUNT = 50;
 
 function getRouterSkipReason(connection, hasLanAccess) {
   if (connection.type === 'cellular') {
@@ -81,7 +80,9 @@ async function confirmProbeStages(net, {stages, signal}) {
         : stages[stageId];
     }),
   );
-  return {router, internet};
+  return isRouterLimitingProbes(router, internet)
+    ? {router: createSkippedStage('routerSilent'), internet}
+    : {router, internet};
 }
 
 /** Packet loss can time out most lookups by chance, so a resolver must fail twice. */
@@ -89,7 +90,7 @@ async function confirmDnsStage(net, {stages, signal}) {
   if (stages.dns.state !== 'noAnswer') {
     return stages.dns;
   }
-  const {medianMs} = await timeSystemResolver(net, {signal});
+  const medianMs = await timeSystemResolver(net, {signal});
   return gradeDns(medianMs, stages.internet);
 }
 
@@ -120,7 +121,7 @@ export async function diagnoseSlowNetwork(
   }
 
   reportStep('dns');
-  const {medianMs, hasLostLookup} = await timeSystemResolver(net, {signal});
+  const medianMs = await timeSystemResolver(net, {signal});
   stages.dns = gradeDns(medianMs, stages.internet);
 
   reportStep('ipv6');
@@ -130,20 +131,11 @@ export async function diagnoseSlowNetwork(
   ]);
   stages.ipv6 = gradeIpv6(verdict);
 
-  const needsConfirmation =
-    hasLostLookup ||
-    Object.values(stages).some(stage => hasFault(stage) || stage.lossPct > 0);
-  if (needsConfirmation) {
-    reportStep('confirmation');
-    const [{router, internet}, dns] = await Promise.all([
-      confirmProbeStages(net, {stages, signal}),
-      confirmDnsStage(net, {stages, signal}),
-    ]);
-    stages.dns = dns;
-    stages.internet = internet;
-    stages.router = isRouterLimitingProbes(router, internet)
-      ? createSkippedStage('routerSilent')
-      : router;
-  }
-  return {cause: findCause(stages), stages};
+  reportStep('confirmation');
+  const [probeStages, dns] = await Promise.all([
+    confirmProbeStages(net, {stages, signal}),
+    confirmDnsStage(net, {stages, signal}),
+  ]);
+  const confirmedStages = {...stages, ...probeStages, dns};
+  return {cause: findCause(confirmedStages), stages: confirmedStages};
 }

@@ -9,7 +9,10 @@ function describeProbes(t, {avgMs, jitterMs, lossPct, metric}) {
   }
   return lossPct === 0
     ? t('diagnosis:slowNetwork.details.noLoss', {time})
-    : t('diagnosis:slowNetwork.details.loss', {time, lossPct});
+    : t('diagnosis:slowNetwork.details.loss', {
+        time,
+        lossPct: Math.round(lossPct),
+      });
 }
 
 /** Returns the figures of a finished `stage`, or why it has none. */
