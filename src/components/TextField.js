@@ -63,6 +63,7 @@ export function TextField({
           <TextInput
             {...VERBATIM_INPUT_PROPS}
             aria-label={label}
+            allowFontScaling={false}
             disableFullscreenUI
             keyboardAppearance={isDark ? 'dark' : 'light'}
             placeholderTextColor={colors.textSecondary}
