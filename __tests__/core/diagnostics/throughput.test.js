@@ -101,3 +101,12 @@ test('the estimate is zero before the first byte', () => {
     isStable: false,
   });
 });
+
+test('a pause after most of the data has arrived does not lower the estimate', () => {
+  const reports = buildReports(
+    2600,
+    timeMs => (Math.min(timeMs, 1500) + Math.max(0, timeMs - 2500)) * 1000,
+  );
+
+  expect(estimateThroughput([reports], 2600).mbps).toBeCloseTo(STREAM_MBPS);
+});

@@ -11,6 +11,8 @@ const MIN_BYTES = 32e6;
 // A faster link delivers MIN_BYTES before the bursts after packet loss average out.
 const FAST_LINK_MBPS = 120;
 const MIN_FAST_LINK_DURATION_MS = 4200;
+// A test does not end early during a pause, which may turn out to be a stall.
+const MIN_PAUSE_MS = 500;
 const MAX_STALL_MS = 3000;
 const CHECK_INTERVAL_MS = 100;
 // The margin covers a timer that fires late.
@@ -79,12 +81,12 @@ function measureDownload({streams, getElapsedMs}) {
     mbps > FAST_LINK_MBPS
       ? elapsedMs >= MIN_FAST_LINK_DURATION_MS
       : bytes >= MIN_BYTES;
+  const idleMs = elapsedMs - Math.max(...lastReports.map(({timeMs}) => timeMs));
+  const canEndEarly = isStable && hasEnoughData && idleMs < MIN_PAUSE_MS;
   return {
     result: {mbps, bytes, durationMs: Math.round(elapsedMs)},
-    isFinal: (isStable && hasEnoughData) || elapsedMs >= LAST_CHECK_MS,
-    isStalled: lastReports.every(
-      ({timeMs}) => elapsedMs - timeMs > MAX_STALL_MS,
-    ),
+    isFinal: canEndEarly || elapsedMs >= LAST_CHECK_MS,
+    isStalled: idleMs > MAX_STALL_MS,
   };
 }
 

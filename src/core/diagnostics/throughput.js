@@ -78,11 +78,17 @@ function findRampUpEndMs(streams, endMs) {
 /**
  * After a lost packet TCP buffers what follows it, so the byte count lags behind the
  * link, but never leads it. The link's rate is therefore the slope of the upper convex
- * hull of `totals`. The minimum of the maxima selects the hull's edge at the midpoint.
+ * hull of `totals`. The minimum of the maxima selects the hull's edge at the middle
+ * byte; the middle of the time could fall inside a stall.
  */
 function getUpperHullMbps(totals) {
-  const firstHalf = totals.slice(0, GRID_INTERVAL_COUNT / 2);
-  const secondHalf = totals.slice(-GRID_INTERVAL_COUNT / 2);
+  const middleBytes = (totals[0].byteCount + totals.at(-1).byteCount) / 2;
+  const middleIndex = Math.max(
+    1,
+    totals.findIndex(({byteCount}) => byteCount > middleBytes),
+  );
+  const firstHalf = totals.slice(0, middleIndex);
+  const secondHalf = totals.slice(middleIndex);
   return Math.min(
     ...firstHalf.map(start =>
       Math.max(...secondHalf.map(end => getMbpsBetween(start, end))),
