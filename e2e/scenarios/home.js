@@ -1,6 +1,10 @@
 module.exports = [
   {name: 'first-run'},
-  {name: 'in-use', isMain: true, samples: ['twoNetworks']},
+  {
+    name: 'in-use',
+    isMain: true,
+    samples: ['twoNetworks', 'threeScans', 'weekOfRuns'],
+  },
   {
     name: 'unreadable-record',
     samples: ['unreadableNetwork'],

@@ -11,6 +11,8 @@ import {AppText} from './AppText';
 import {IconTile} from './IconTile';
 
 const ANIMATION_DURATION_MS = 180;
+// In a shorter window the icon would push the last button out of view.
+const MIN_HEIGHT_FOR_ICON = 480;
 
 /**
  * A modal question, centred or, with `isSheet`, at the bottom. `children` are its
@@ -68,7 +70,9 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
-            {icon && <IconTile icon={icon} tone={tone} size={52} />}
+            {icon && frame.height >= MIN_HEIGHT_FOR_ICON && (
+              <IconTile icon={icon} tone={tone} size={52} />
+            )}
             <AppText role="heading" variant="title">
               {title}
             </AppText>

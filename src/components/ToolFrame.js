@@ -19,7 +19,7 @@ import {ToolIntro} from './ToolIntro';
  *
  * @param task The value of `useNetworkTask`.
  * @param onRun Validates the input and starts `task`. The default starts it without input.
- * @param intro `ToolIntro` props, shown before the first run.
+ * @param intro `ToolIntro` props, shown before the first run and below a failure.
  * @param field `TextField` props of the one required input. Run then sits beside it instead of in the footer.
  * @param form Any other inputs, shown above the result.
  * @param busyLabel What the tool is doing, unless `renderProgress(progress)` draws that.
@@ -81,7 +81,6 @@ export function ToolFrame({
         </Surface>
       )}
       {form}
-      {status === 'idle' && intro && <ToolIntro {...intro} />}
       {isRunning &&
         (renderProgress ? (
           renderProgress(task.progress)
@@ -89,6 +88,9 @@ export function ToolFrame({
           <BusyCard label={busyLabel} />
         ))}
       {status === 'failed' && <FailureCard error={task.error} />}
+      {(status === 'idle' || status === 'failed') && intro && (
+        <ToolIntro {...intro} />
+      )}
       {status === 'succeeded' && renderResult(task.result)}
       {resultText && (
         <CopyButton

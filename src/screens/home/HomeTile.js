@@ -36,8 +36,7 @@ const styles = StyleSheet.create({
   halfWidth: {flexGrow: 1, flexBasis: '40%'},
   surface: {
     flexGrow: 1,
-    minHeight: 96,
-    justifyContent: 'center',
+    paddingVertical: SPACING.lg + SPACING.xs,
     gap: SPACING.sm,
   },
   heading: {

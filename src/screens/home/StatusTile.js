@@ -9,7 +9,7 @@ export function StatusTile() {
   const {t} = useTranslation();
   const {type, wifi} = useSelector(selectConnection);
   const subtitleWithoutWifi = type
-    ? t('status:noWifi.title')
+    ? t(`status:types.${type}`)
     : t('status:checking');
   return (
     <HomeTile

@@ -1,8 +1,8 @@
 export const PURCHASE_STATUSES = {
   restored: {tone: 'success', icon: 'check-circle'},
   pending: {tone: 'warning', icon: 'hourglass-top'},
-  nothingToRestore: {tone: 'accent', icon: 'search-off'},
-  lapsed: {tone: 'accent', icon: 'info'},
+  nothingToRestore: {tone: 'neutral', icon: 'search-off'},
+  lapsed: {tone: 'neutral', icon: 'info'},
   offline: {tone: 'warning', icon: 'cloud-off'},
   timeout: {tone: 'error', icon: 'schedule'},
   unreachable: {tone: 'error', icon: 'cloud-off'},

@@ -92,7 +92,7 @@ export function ScannedNetwork({network, onScanAgain}) {
         />
         <DetailRow
           label={t('sharing:form.security')}
-          value={t(`sharing:security.${network.security}`)}
+          value={t(`sharing:vault.security.${network.security}`)}
         />
         {(isOpen || network.password) && (
           <PasswordRow

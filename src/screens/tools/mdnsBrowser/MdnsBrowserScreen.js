@@ -72,7 +72,7 @@ export function MdnsBrowserScreen() {
       }
       busyLabel={t('lanTools:mdns.running')}
       renderResult={services => <VerdictCard {...getVerdict(t, services)} />}
-      formatResult={formatResult}>
+      formatResult={foundServices.length > 0 && formatResult}>
       {task.status !== 'failed' && <ServiceList services={foundServices} />}
     </ToolFrame>
   );
