@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import {useKeepVisible} from '../hooks/useKeepVisible';
@@ -36,7 +36,10 @@ export function TextField({
 }) {
   const {colors, isDark, isSingleColumn, textScale} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const fieldRef = useKeepVisible(error || isFocused);
+  const fieldRef = useRef(null);
+  useKeepVisible(fieldRef, error || isFocused);
+  // Focusing a field that shows an error does not change the trigger above.
+  useKeepVisible(fieldRef, error && isFocused);
   // A line height misaligns single-line text on iOS.
   const {lineHeight, ...textStyle} = getTextStyle(variant, textScale);
   // The accent colour is too close to the error colour to mark focus.

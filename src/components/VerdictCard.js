@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useAnnouncement} from '../hooks/useAnnouncement';
@@ -19,7 +20,8 @@ export function VerdictCard({
   const {color, container} = TONES[tone];
   // A card tinted with the accent colour would read as an error.
   const isInformation = tone === 'accent';
-  const cardRef = useKeepVisible(title);
+  const cardRef = useRef(null);
+  useKeepVisible(cardRef, title);
   useAnnouncement([title, message].filter(Boolean).join('. '));
 
   return (

@@ -7,20 +7,17 @@ import {SPACING} from '../theme/tokens';
 export const KeepVisibleContext = createContext(null);
 
 /**
- * Returns a ref for a view that the screen scrolls to whenever `trigger` changes
- * to a truthy value, and again when the keyboard resizes the screen.
+ * Scrolls the screen to the view in `viewRef` whenever `trigger` changes to a truthy
+ * value. When the keyboard resizes the screen, it scrolls to the latest such view.
  */
-export function useKeepVisible(trigger) {
+export function useKeepVisible(viewRef, trigger) {
   const keepVisible = useContext(KeepVisibleContext);
-  const viewRef = useRef(null);
 
   useEffect(() => {
     if (trigger) {
       return keepVisible?.(viewRef.current);
     }
-  }, [keepVisible, trigger]);
-
-  return viewRef;
+  }, [keepVisible, trigger, viewRef]);
 }
 
 /** The scroll view's side. `keepVisible(view)` returns a function that releases the view. */
