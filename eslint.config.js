@@ -1,5 +1,7 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const globals = require('globals');
+const fs = require('node:fs');
+const path = require('node:path');
 
 const SHIPPED_FILES = ['index.js', 'App.js', 'src/**/*.js'];
 
@@ -30,6 +32,13 @@ const DEVICE_APIS = {
   importNames: ['Alert', 'AppState', 'Linking', 'NativeModules', 'Share'],
   message: 'Only src/native/ calls device APIs. Use a service or Dialog.',
 };
+const FEATURE_NAMES = fs.readdirSync(path.join(__dirname, 'src/screens'));
+
+const OTHER_FEATURE_IMPORTS = {
+  regex: `^(\\.\\./)+(${FEATURE_NAMES.join('|')})/`,
+  message: 'Move code that features share to components, hooks or core.',
+};
+
 const FRAMEWORK_IMPORTS = {
   group: ['react', 'react-*', '@react-*/*', '@reduxjs/*', 'i18next'],
   message: 'This layer is plain JavaScript, without React, Redux or i18next.',
@@ -122,7 +131,11 @@ module.exports = [
       ],
     },
   },
-  restrictImports(['App.js', 'src/{navigation,screens}/**/*.js'], ['native']),
+  restrictImports(
+    ['App.js', 'src/{navigation,screens}/**/*.js'],
+    ['native'],
+    [OTHER_FEATURE_IMPORTS],
+  ),
   restrictImports(
     ['src/{components,hooks,theme,i18n}/**/*.js'],
     ['native', 'screens'],

@@ -15,7 +15,7 @@ test.each([
   ['an address with a path', 'http://192.168.88.1:80/webfig/', 'MikroTik'],
   ['an address without www', 'routerlogin.net', 'NETGEAR'],
   ['a pasted address', 'http://192.168.88.1/', 'MikroTik'],
-])('searchRouterLogins understands %s', (description, query, expectedBrand) => {
+])('searchRouterLogins matches %s', (description, query, expectedBrand) => {
   expect(searchRouterLogins(query)[0]?.brand).toBe(expectedBrand);
 });
 

@@ -102,7 +102,7 @@ test('a scan made after the clock was set back is kept', async () => {
   expect(await store.listScanIds()).toEqual(['scan-2', 'scan-3', 'scan-0']);
 });
 
-test('a failed write leaves the history whole', async () => {
+test('a failed write leaves the history unchanged', async () => {
   const store = await launchStore();
   await saveScans(store, 3);
   store.services.keyValueStore.setOutcome('writeFails');

@@ -1,16 +1,6 @@
 import {HOME_WIFI} from '../../dev/fakeConnection';
 import {scanSubnet} from '../../src/core/lan/subnetScan';
-
-/** Installs a fake clock that leaves alone the microtasks that p-limit schedules. */
-export function installFakeClock() {
-  jest.useFakeTimers({now: 0, doNotFake: ['queueMicrotask']});
-}
-
-/** Runs the fake clock until no timer is left, and settles as `promise` does. */
-export async function runToCompletion(promise) {
-  await Promise.allSettled([promise, jest.runAllTimersAsync()]);
-  return promise;
-}
+import {runToCompletion} from './fakeClock';
 
 /** Returns `net` with UDP sockets that also receive `{host, data}` after each send to `port`. */
 export function injectReply(net, {host, port, data}) {

@@ -138,7 +138,7 @@ export const lanResponder = {
         .forEach(({name, port, txt = {}}) =>
           onService({
             name,
-            host: `${mdnsName}.local.`,
+            host: `${mdnsName}.local`,
             port,
             addresses: [ip],
             txt,

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import {writeWifiEntry} from '../../src/storage/wifiEntries';
 
-export const SAMPLE_NETWORKS = [
+const SAMPLE_NETWORKS = [
   {ssid: 'Maple House Guest', security: 'WPA', password: 'tulip-Orbit-1047'},
   {ssid: 'Maple House', security: 'WPA', password: 'quiet-Harbor-8826'},
   {ssid: 'Lake Cabin', security: 'OPEN', password: null},

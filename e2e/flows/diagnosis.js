@@ -13,10 +13,7 @@ testFlow(
     await app.press('Run');
     await app.press('Copy DNS server 1');
 
-    assert.equal(
-      await app.page.evaluate(() => navigator.clipboard.readText()),
-      '1.1.1.1',
-    );
+    assert.equal(await app.readClipboard(), '1.1.1.1');
   },
 );
 

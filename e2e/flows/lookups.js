@@ -38,9 +38,6 @@ for (const [toolId, resultPattern] of Object.entries(RESULT_PATTERNS)) {
     await app.press('Copy result');
     await app.waitForText('Copied');
 
-    assert.match(
-      await app.page.evaluate(() => navigator.clipboard.readText()),
-      resultPattern,
-    );
+    assert.match(await app.readClipboard(), resultPattern);
   });
 }

@@ -2,14 +2,11 @@ const assert = require('node:assert/strict');
 
 const {testFlow} = require('../support/testFlow');
 
-const readClipboard = app =>
-  app.page.evaluate(() => navigator.clipboard.readText());
-
 testFlow('a generated password is copied and rated strong', {}, async app => {
   await app.openTool('passwordGenerator');
   await app.press('Copy password');
   await app.waitForText('Copied');
-  const password = await readClipboard(app);
+  const password = await app.readClipboard();
   await app.press('Back');
   await app.press('Strength Checker');
   await app.type('Password', password);
@@ -24,7 +21,7 @@ testFlow('a router password is found and copied', {}, async app => {
   await app.type('Search by brand', 'zyxel');
   await app.press('Copy Password');
 
-  assert.equal(await readClipboard(app), '1234');
+  assert.equal(await app.readClipboard(), '1234');
 });
 
 testFlow('a resolver address is copied', {}, async app => {
@@ -32,5 +29,5 @@ testFlow('a resolver address is copied', {}, async app => {
   await app.press('Quad9');
   await app.press('Copy First address');
 
-  assert.equal(await readClipboard(app), '9.9.9.9');
+  assert.equal(await app.readClipboard(), '9.9.9.9');
 });

@@ -5,18 +5,9 @@ const {
   runScan,
   startScan,
 } = require('../support/deviceSteps');
+const {pressAfter} = require('../support/pressAfter');
 
 const samples = ['threeScans'];
-
-/** Returns a scenario step that calls `open(app)` and then presses the buttons at `labelKeys`. */
-function pressAfter(open, ...labelKeys) {
-  return async app => {
-    await open(app);
-    for (const labelKey of labelKeys) {
-      await app.press(app.t(labelKey));
-    }
-  };
-}
 
 const openNas = app => openDevice(app, 'Attic NAS');
 

@@ -1,14 +1,6 @@
-const openSettings = app => app.openTab('settings');
+const {pressAfter} = require('../support/pressAfter');
 
-/** Returns a `run` function that opens Settings and presses the buttons at `labelKeys` in order. */
-function createPressSequence(...labelKeys) {
-  return async app => {
-    await openSettings(app);
-    for (const labelKey of labelKeys) {
-      await app.press(app.t(labelKey));
-    }
-  };
-}
+const openSettings = app => app.openTab('settings');
 
 function scrollToText(app, key) {
   return app.page
@@ -16,8 +8,9 @@ function scrollToText(app, key) {
     .evaluate(element => element.scrollIntoView());
 }
 
-const openPrivacyPolicy = createPressSequence('privacy:title');
-const eraseData = createPressSequence(
+const openPrivacyPolicy = pressAfter(openSettings, 'privacy:title');
+const confirmErase = pressAfter(
+  openSettings,
   'settings:erase.action',
   'settings:erase.confirm',
 );
@@ -38,12 +31,12 @@ module.exports = [
   {
     name: 'restoring',
     outcomes: {billing: 'slow'},
-    run: createPressSequence('premium:restore'),
+    run: pressAfter(openSettings, 'premium:restore'),
   },
   {
     name: 'restored',
     outcomes: {billing: 'ownedElsewhere'},
-    run: createPressSequence('premium:restore'),
+    run: pressAfter(openSettings, 'premium:restore'),
   },
   {
     name: 'save-failed',
@@ -56,7 +49,7 @@ module.exports = [
   {
     name: 'language',
     isMain: true,
-    run: createPressSequence('settings:language.title'),
+    run: pressAfter(openSettings, 'settings:language.title'),
   },
   {name: 'privacy', isMain: true, run: openPrivacyPolicy},
   {
@@ -69,12 +62,12 @@ module.exports = [
   {
     name: 'erase',
     isMain: true,
-    run: createPressSequence('settings:erase.action'),
+    run: pressAfter(openSettings, 'settings:erase.action'),
   },
-  {name: 'erased', samples: ['threeNetworks'], run: eraseData},
+  {name: 'erased', samples: ['threeNetworks'], run: confirmErase},
   {
     name: 'erase-failed',
     outcomes: {keyValueStore: 'writeFails'},
-    run: eraseData,
+    run: confirmErase,
   },
 ];

@@ -39,6 +39,7 @@ function createDriver(page, t) {
     type: (label, text) => findControl('textbox', label).fill(text),
     waitForText: text =>
       page.getByText(text).filter({visible: true}).last().waitFor(),
+    readClipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     openTab: tabId => press(t(`common:tabs.${tabId}`), 'tab'),
     async openTool(toolId) {
       await press(t('common:tabs.tools'), 'tab');

@@ -75,7 +75,7 @@ async function createLink({
       ip link set ${port} master ${delayBridge}
       ip link set ${hostTap} master ${delayBridge} up
       ip link set ${bridgeTap} master ${bridge} up`);
-    const hub = await fabric.startDaemon('vde_switch', [
+    await fabric.startDaemon('vde_switch', [
       '--hub',
       '--tap',
       hostTap,
@@ -83,7 +83,7 @@ async function createLink({
       switchDirectory,
     ]);
     await waitUntil(() => fs.existsSync(path.join(switchDirectory, 'ctl')));
-    const filter = await fabric.startDaemon('wirefilter', [
+    await fabric.startDaemon('wirefilter', [
       ...['-v', `${switchDirectory}:tap://${bridgeTap}`],
       ...['-d', String(roundTripMs / 2)],
     ]);
@@ -94,13 +94,6 @@ async function createLink({
         ),
       );
     }
-    return async function removeDelay() {
-      await filter.stop();
-      await hub.stop();
-      await fabric.runShell(`
-        ip link set ${port} master ${bridge}
-        for device in ${hostTap} ${bridgeTap} ${delayBridge}; do ip link delete $device; done`);
-    };
   }
 
   return {setLoss, setRate, addDelay};

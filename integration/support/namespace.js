@@ -62,7 +62,7 @@ function openNamespace(name) {
         `${command} did not print readyPattern=${readyPattern}:\n${output}`,
       );
     }
-    return {getOutput: () => output, stop};
+    return {stop};
   }
 
   async function bindSocket(options) {

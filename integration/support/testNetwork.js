@@ -33,15 +33,14 @@ function addDefaultRoutes(host, gateway) {
 }
 
 /** Connects phone – bridge `lan` – router – bridge `wan` – internet. */
-async function connectHosts({fabric, phone, router, internet, routerMac}) {
-  const connectHost = (host, interfaceName, bridge, addresses, mac) =>
+async function connectHosts({fabric, phone, router, internet}) {
+  const connectHost = (host, interfaceName, bridge, addresses) =>
     createLink({
       fabric,
       bridge,
       host,
       interfaceName,
       addresses: listCidrAddresses(addresses),
-      mac,
     });
   await fabric.runShell(`
     ip link add lan up type bridge mcast_snooping 0
@@ -49,7 +48,7 @@ async function connectHosts({fabric, phone, router, internet, routerMac}) {
   const [wifiLink, uplink] = await Promise.all([
     connectHost(phone, 'wlan0', 'lan', {ipv4: WIFI.ip, ipv6: PHONE_IPV6}),
     connectHost(router, 'wan0', 'wan', ROUTER_WAN),
-    connectHost(router, 'eth0', 'lan', ROUTER_LAN, routerMac),
+    connectHost(router, 'eth0', 'lan', ROUTER_LAN),
     connectHost(internet, 'eth0', 'wan', PROVIDER),
   ]);
   await addDefaultRoutes(phone, ROUTER_LAN);
@@ -64,20 +63,14 @@ async function connectHosts({fabric, phone, router, internet, routerMac}) {
 }
 
 /** Builds the network in docs/test-network.md, with this process as the phone. */
-async function createTestNetwork({routerMac} = {}) {
+async function createTestNetwork() {
   assertInSandbox();
   const phone = await attachOwnNamespace('phone');
   const [fabric, router, internet] = await Promise.all(
     ['fabric', 'router', 'internet'].map(createNamespace),
   );
   const namespaces = [phone, fabric, router, internet];
-  const links = await connectHosts({
-    fabric,
-    phone,
-    router,
-    internet,
-    routerMac,
-  });
+  const links = await connectHosts({fabric, phone, router, internet});
 
   // "--address=/#/" answers NXDOMAIN for every name without a record.
   const providerDns = await startDnsmasq(internet, PROVIDER.ipv4, [
@@ -92,7 +85,7 @@ async function createTestNetwork({routerMac} = {}) {
   async function addLanHost({ip, mac, dnsName}) {
     const host = await createNamespace(`host-${ip}`);
     namespaces.push(host);
-    const link = await createLink({
+    await createLink({
       fabric,
       bridge: 'lan',
       host,
@@ -104,7 +97,7 @@ async function createTestNetwork({routerMac} = {}) {
     if (dnsName) {
       await routerDns.addOptions([`--host-record=${dnsName},${ip}`]);
     }
-    return {...host, ip, link};
+    return {...host, ip};
   }
 
   async function addInternetHost({hostName, addresses}) {

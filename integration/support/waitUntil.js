@@ -12,7 +12,9 @@ async function waitUntil(getResult, timeoutMs = 30000) {
     }
     await sleepFor(POLL_INTERVAL_MS);
   }
-  throw new Error(`Still false after timeoutMs=${timeoutMs}: ${getResult}`);
+  throw new Error(
+    `No truthy result within timeoutMs=${timeoutMs}: ${getResult}`,
+  );
 }
 
 module.exports = {waitUntil};

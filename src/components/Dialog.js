@@ -10,7 +10,6 @@ import {AppModal} from './AppModal';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
 
-const ANIMATION_DURATION_MS = 180;
 // In a shorter window the icon would push the last button out of view.
 const MIN_HEIGHT_FOR_ICON = 480;
 
@@ -30,11 +29,9 @@ export function Dialog({
   onHidden,
   children,
 }) {
-  const {colors, isMotionReduced} = useTheme();
+  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  // The animation library reads a duration of 0 as "use the default".
-  const durationMs = isMotionReduced ? 1 : ANIMATION_DURATION_MS;
 
   return (
     <AppModal
@@ -42,10 +39,6 @@ export function Dialog({
       aria-label={title}
       animationIn={isSheet ? 'fadeInUp' : 'fadeIn'}
       animationOut={isSheet ? 'fadeOutDown' : 'fadeOut'}
-      animationInTiming={durationMs}
-      animationOutTiming={durationMs}
-      backdropTransitionInTiming={durationMs}
-      backdropTransitionOutTiming={durationMs}
       backdropOpacity={0.55}
       deviceWidth={frame.width}
       deviceHeight={frame.height}

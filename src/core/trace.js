@@ -7,7 +7,7 @@ import {assertBodyNotEmpty, assertHttpSuccess, HTTP_TIMEOUT_MS} from './http';
 const MAX_TRACE_BYTES = 64 * 1024;
 const UNKNOWN_COUNTRY_CODE = 'XX';
 
-/** Resolves the `{address, countryCode}` that Cloudflare sees this phone at. */
+/** Resolves the `{address, countryCode}` that Cloudflare reports for this phone. */
 export async function requestTrace(net, signal) {
   const response = await net.requestHttp({
     url: TRACE_URL,

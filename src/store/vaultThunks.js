@@ -84,7 +84,7 @@ export function saveNetwork(network, entryId) {
   });
 }
 
-/** Applies `changes` that leave the password alone: `colorPreset` and `lastUsedAt`. */
+/** Applies `changes` that do not affect the password: `colorPreset` and `lastUsedAt`. */
 export function updateWifiEntry(entryId, changes) {
   return queueThunk(async (dispatch, getState, {keyValueStore}) => {
     const previousEntry = selectWifiEntry(getState(), entryId);

@@ -41,13 +41,13 @@ test('findExpiredNetworks returns the networks after the newest 20', () => {
   expect(findExpiredNetworks(networks, [])).toEqual([networks[20]]);
 });
 
-test('findExpiredNetworks spares a network that has a stored scan', () => {
+test('findExpiredNetworks omits a network that has a stored scan', () => {
   expect(findExpiredNetworks(createNetworks(21), [{networkId: 20}])).toEqual(
     [],
   );
 });
 
-test('findExpiredNetworks spares a network that has an alias', () => {
+test('findExpiredNetworks omits a network that has an alias', () => {
   const networks = createNetworks(21);
   networks[20].devices = [{alias: 'Desk'}];
 

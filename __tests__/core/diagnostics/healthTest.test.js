@@ -1,6 +1,6 @@
 import {createFakeNet} from '../../../dev/fakeNet';
 import {runHealthTest} from '../../../src/core/diagnostics/healthTest';
-import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
+import {settleOnFakeTimers} from '../../support/fakeClock';
 
 const host = 'www.netflix.com';
 let net;

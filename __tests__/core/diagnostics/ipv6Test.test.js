@@ -1,8 +1,8 @@
 import {REACHABILITY_TARGET} from '../../../src/config';
 import {runIpv6Test} from '../../../src/core/diagnostics/ipv6Test';
 import {CodedError} from '../../../src/core/errors';
+import {settleOnFakeTimers} from '../../support/fakeClock';
 import {createScenarioNet} from '../../support/scenarioNet';
-import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
 
 function runTest(outcome, getOverrides) {
   return settleOnFakeTimers(() =>
@@ -27,7 +27,7 @@ test('an IPv4-mapped address is not an IPv6 answer', async () => {
   expect(verdict).toBe('noDns');
 });
 
-test('a dead route that DNS never offers is not broken', async () => {
+test('an IPv6 timeout without an AAAA record is not broken', async () => {
   const {verdict} = await runTest('ipv6Broken', () => ({
     resolveHost: async () => ['203.0.113.80'],
   }));

@@ -1,7 +1,7 @@
 import {HOME_WIFI} from '../../../dev/fakeConnection';
 import {diagnoseSlowNetwork} from '../../../src/core/diagnostics/slowNetworkDiagnosis';
+import {settleOnFakeTimers} from '../../support/fakeClock';
 import {createScenarioNet} from '../../support/scenarioNet';
-import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
 
 const CELLULAR = {type: 'cellular', wifi: null};
 

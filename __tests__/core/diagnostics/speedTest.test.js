@@ -1,7 +1,7 @@
 import {createFakeNet} from '../../../dev/fakeNet';
 import {sleepFor} from '../../../src/core/cancellation';
 import {runSpeedTest} from '../../../src/core/diagnostics/speedTest';
-import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
+import {settleOnFakeTimers} from '../../support/fakeClock';
 
 const STREAM_COUNT = 4;
 

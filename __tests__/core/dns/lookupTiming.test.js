@@ -1,6 +1,6 @@
 import {sleepFor} from '../../../src/core/cancellation';
 import {timeLookups} from '../../../src/core/dns/lookupTiming';
-import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
+import {settleOnFakeTimers} from '../../support/fakeClock';
 
 /** A `null` in `delaysMs` is a lookup that times out. */
 function timeDelays(delaysMs) {

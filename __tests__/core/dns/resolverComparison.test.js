@@ -3,8 +3,8 @@ import dnsPacket from 'dns-packet';
 import {HOME_WIFI} from '../../../dev/fakeConnection';
 import {DNS_TIMING_DOMAINS} from '../../../src/config';
 import {compareResolvers} from '../../../src/core/dns/resolverComparison';
+import {settleOnFakeTimers} from '../../support/fakeClock';
 import {createScenarioNet} from '../../support/scenarioNet';
-import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
 
 function runComparison(net, options) {
   return settleOnFakeTimers(() =>

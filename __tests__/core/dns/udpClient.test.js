@@ -1,7 +1,7 @@
 import dnsPacket from 'dns-packet';
 
 import {openDnsClient} from '../../../src/core/dns/udpClient';
-import {settleOnFakeTimers} from '../../support/settleOnFakeTimers';
+import {settleOnFakeTimers} from '../../support/fakeClock';
 
 const QUERY = {
   address: '192.0.2.53',

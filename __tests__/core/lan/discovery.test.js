@@ -6,10 +6,10 @@ import {
   buildSearchReply,
 } from '../../../dev/net/lan/lanPackets';
 import {CodedError} from '../../../src/core/errors';
+import {installFakeClock} from '../../support/fakeClock';
 import {
   findDevice,
   injectReply,
-  installFakeClock,
   listRequests,
   scanHomeSubnet,
 } from '../../support/lanSteps';

@@ -1,11 +1,11 @@
 import {createFakeNet} from '../../../dev/fakeNet';
 import {CodedError} from '../../../src/core/errors';
 import {browseServices} from '../../../src/core/lan/mdnsBrowse';
-import {installFakeClock, runToCompletion} from '../../support/lanSteps';
+import {installFakeClock, runToCompletion} from '../../support/fakeClock';
 
 const PRINTER = {
   name: 'Study Printer',
-  host: 'printer.local.',
+  host: 'printer.local',
   port: 631,
   addresses: ['192.168.1.23'],
   txt: {rp: 'ipp/print'},

@@ -1,7 +1,7 @@
 import {createFakeNet} from '../../../dev/fakeNet';
 import {CodedError} from '../../../src/core/errors';
 import {scanPorts} from '../../../src/core/lan/portScan';
-import {installFakeClock, runToCompletion} from '../../support/lanSteps';
+import {installFakeClock, runToCompletion} from '../../support/fakeClock';
 
 const ip = '192.168.1.140';
 

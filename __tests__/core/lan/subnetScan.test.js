@@ -2,13 +2,8 @@ import {HOME_WIFI} from '../../../dev/fakeConnection';
 import {createFakeNet} from '../../../dev/fakeNet';
 import {getScanRange} from '../../../src/core/lan/subnet';
 import {scanSubnet, searchDeeper} from '../../../src/core/lan/subnetScan';
-import {
-  findDevice,
-  installFakeClock,
-  listRequests,
-  runToCompletion,
-  scanHomeSubnet,
-} from '../../support/lanSteps';
+import {installFakeClock, runToCompletion} from '../../support/fakeClock';
+import {findDevice, listRequests, scanHomeSubnet} from '../../support/lanSteps';
 
 const FIREWALLED_IP = '192.168.1.200';
 const UNUSED_IP = '192.168.1.230';

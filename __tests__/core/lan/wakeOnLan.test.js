@@ -1,7 +1,7 @@
 import {createFakeNet} from '../../../dev/fakeNet';
 import {CodedError} from '../../../src/core/errors';
 import {sendWakePackets, waitUntilAwake} from '../../../src/core/lan/wakeOnLan';
-import {installFakeClock, runToCompletion} from '../../support/lanSteps';
+import {installFakeClock, runToCompletion} from '../../support/fakeClock';
 
 const TARGET = {
   mac: '04:d9:f5:3b:82:e7',

@@ -157,7 +157,7 @@ describe('SPF', () => {
     expect(finding).toBe('tooManyLookups');
   });
 
-  test('a failed query for an include is not held against the record', async () => {
+  test('a failed query for an include does not invalidate the record', async () => {
     const part = await getPart('spf', {
       'example.org TXT': ['v=spf1 include:example.net -all'],
       'example.net TXT': SERVFAIL,

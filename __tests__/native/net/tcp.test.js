@@ -26,7 +26,7 @@ function emitSocketEvent(eventName, fields) {
 }
 
 describe('probeTcp', () => {
-  test('reports the native connect time however late JavaScript hears of it', async () => {
+  test('reports the native connect time even if the event is delayed', async () => {
     const probe = net.probeTcp(REQUEST);
 
     jest.advanceTimersByTime(300);
@@ -150,7 +150,7 @@ describe('requestTcp', () => {
     await expect(request).rejects.toMatchObject({code: 'responseTooLarge'});
   });
 
-  test('rejects a reply that a reset cut short', async () => {
+  test('rejects a reply truncated by a reset', async () => {
     const request = startRequest();
 
     emitReply(['abc']);

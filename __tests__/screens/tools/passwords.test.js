@@ -39,7 +39,7 @@ describe('Password Generator', () => {
     expect(screen.getByRole('switch', {name: 'Digits (0–9)'})).toBeDisabled();
   });
 
-  test('hands the password to the Share form', async () => {
+  test('passes the password to the Share form', async () => {
     const {clipboard} = await openGenerator();
     await press('Copy password');
 
@@ -52,7 +52,7 @@ describe('Password Generator', () => {
 });
 
 describe('Strength Checker', () => {
-  async function checkPassword(password) {
+  async function submitPassword(password) {
     const services = await renderApp();
     await openTool('Strength Checker');
     await typeText('Password', password);
@@ -61,7 +61,7 @@ describe('Strength Checker', () => {
   }
 
   test('explains why a common password is weak', async () => {
-    await checkPassword('password');
+    await submitPassword('password');
 
     expect(screen.getByRole('heading', {name: 'Very weak'})).toBeOnTheScreen();
     expect(
@@ -70,14 +70,14 @@ describe('Strength Checker', () => {
   });
 
   test('sends nothing and offers no sharing', async () => {
-    const {net} = await checkPassword('tulip-Orbit-1047');
+    const {net} = await submitPassword('tulip-Orbit-1047');
 
     expect(net.requests).toEqual([]);
     expect(screen.queryByLabelText('Share result')).toBeNull();
   });
 
   test('clears the verdict when the password changes', async () => {
-    await checkPassword('password');
+    await submitPassword('password');
 
     await typeText('Password', 'password-and-more');
 
@@ -85,7 +85,7 @@ describe('Strength Checker', () => {
   });
 
   test('refuses oversized input', async () => {
-    await checkPassword('a'.repeat(100000));
+    await submitPassword('a'.repeat(100000));
 
     expect(screen.getByText(/The limit is 128 characters/)).toBeOnTheScreen();
   });

@@ -67,16 +67,16 @@ export function sampleEndpoint(net, {endpoint, probeCount, signal}) {
  * `null` when the resolver does not work.
  */
 export async function timeSystemResolver(net, {signal}) {
-  const lookUp = host => lookUpAddresses(net, {host, signal});
+  const lookUpName = host => lookUpAddresses(net, {host, signal});
   // An uncached name has no address, so only real names tell an answer from a failure.
-  const addressLists = await Promise.all(DNS_TIMING_DOMAINS.map(lookUp));
+  const addressLists = await Promise.all(DNS_TIMING_DOMAINS.map(lookUpName));
   const resolvedCount = addressLists.filter(list => list?.length > 0).length;
   if (resolvedCount < DNS_TIMING_DOMAINS.length / 2) {
     return null;
   }
   const {medianMs} = await timeLookups(
     {names: DNS_TIMING_DOMAINS.map(createUncachedName), signal},
-    async name => (await lookUp(name)) !== null,
+    async name => (await lookUpName(name)) !== null,
   );
   return medianMs;
 }

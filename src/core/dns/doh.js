@@ -5,7 +5,7 @@ import {DOH_URL} from '../../config';
 import {CodedError} from '../errors';
 import {assertHttpSuccess, HTTP_TIMEOUT_MS, parseJsonBody} from '../http';
 
-export const RECORD_TYPE_CODES = {A: 1, MX: 15, TXT: 16, AAAA: 28};
+export const RECORD_TYPE_CODES = {A: 1, MX: 15, TXT: 16};
 
 const MAX_RESPONSE_BYTES = 256 * 1024;
 const STATUS_NO_ERROR = 0;

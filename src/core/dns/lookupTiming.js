@@ -10,16 +10,16 @@ export function createUncachedName(domain) {
 }
 
 /**
- * Times `lookUp(name)`, which resolves whether it was answered, for each of `names`
+ * Times `lookUpName(name)`, which resolves whether it was answered, for each of `names`
  * on a fixed schedule. Resolves `{medianMs, answeredCount, sentCount}`. The median
  * covers answered lookups only, and is `null` without any.
  */
-export async function timeLookups({names, signal}, lookUp) {
+export async function timeLookups({names, signal}, lookUpName) {
   const results = await runAtIntervals(
     {count: names.length, intervalMs: LOOKUP_INTERVAL_MS, signal},
     async index => {
       const startMs = performance.now();
-      const isAnswered = await lookUp(names[index]);
+      const isAnswered = await lookUpName(names[index]);
       return {isAnswered, durationMs: performance.now() - startMs};
     },
   );

@@ -36,8 +36,7 @@ function browseServiceType(net, {serviceType, kind, onService, signal}) {
       onService(announcement) {
         const {success, output} = v.safeParse(serviceSchema, announcement);
         if (success && !browseSignal.aborted) {
-          const host = output.host.replace(/\.$/, '');
-          onService({serviceType, kind, ...output, host});
+          onService({serviceType, kind, ...output});
         }
       },
     });

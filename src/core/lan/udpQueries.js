@@ -6,7 +6,7 @@ const DEFAULT_BATCH_SIZE = 8;
 const BATCH_INTERVAL_MS = 10;
 
 // The second pass covers lost datagrams and devices whose radio was asleep.
-// It starts after 3 s, when ARP has given up and released the first pass's datagrams.
+// It starts after 3 s, when ARP has timed out and released the first pass's datagrams.
 const REPLY_WINDOWS_MS = [3000, 1500];
 
 // The largest mDNS packet (RFC 6762, section 17); the other protocols send less.
@@ -15,7 +15,7 @@ const MAX_REPLY_BYTES = 9000;
 async function sendPaced(socket, datagrams, {batchSize, signal}) {
   for (let index = 0; index < datagrams.length; index += batchSize) {
     for (const datagram of datagrams.slice(index, index + batchSize)) {
-      // Not awaited: a send to an absent host can block until ARP gives up.
+      // Not awaited: a send to an absent host can block until ARP times out.
       trySend(socket, datagram);
     }
     await sleepFor(BATCH_INTERVAL_MS, signal);

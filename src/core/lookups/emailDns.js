@@ -8,7 +8,7 @@ import {requireValidInput, validateMailDomainInput} from './lookupInput';
 /**
  * Resolves `{domain, domainExists, score, parts}`. Each of the three `parts` is
  * `{id, finding, points, maxPoints, records, sourceDomain}`, where `sourceDomain`
- * is set when the record in force belongs to another domain.
+ * is set when the effective record belongs to another domain.
  */
 export async function checkEmailDns(net, {domain: domainText, signal}) {
   const {domain} = requireValidInput(validateMailDomainInput, domainText);

@@ -36,7 +36,7 @@ function findTrustProblem([leaf, ...issuers], now) {
     : 'untrusted';
 }
 
-/** A certificate issued for a few days is not due until the last fifth of its life. */
+/** A short-lived certificate gets a warning only in the last fifth of its validity period. */
 function isExpiringSoon({notBefore, notAfter}, now) {
   const warningMs = Math.min(EXPIRY_WARNING_MS, (notAfter - notBefore) / 5);
   return now <= notAfter && notAfter - now < warningMs;

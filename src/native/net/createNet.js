@@ -6,7 +6,7 @@ import {openUdpSocket} from './udp';
 
 /** The phone's `net` service; docs/architecture.md has the contract. */
 export function createNet({connection}) {
-  // Kept current by subscription: a sweep cannot afford native calls before each probe.
+  // Kept current by subscription: native calls before each probe would slow a sweep.
   let wifi = null;
   connection.subscribe(state => (wifi = state.wifi));
 

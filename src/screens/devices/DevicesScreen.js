@@ -11,7 +11,7 @@ import {selectConnection} from '../../store/connectionSlice';
 import {selectCurrentNetwork} from '../../store/deviceSelectors';
 import {loadDeviceData} from '../../store/deviceThunks';
 import {DevicesIntro} from './DevicesIntro';
-import {LoadingScreen} from './LoadingScreen';
+import {LoadTaskScreen} from './LoadTaskScreen';
 import {ScanResults} from './ScanResults';
 import {useDeviceScan} from './useDeviceScan';
 import {useLoadTask} from './useLoadTask';
@@ -35,7 +35,7 @@ export function DevicesScreen({navigation}) {
 
   const title = t('devices:title');
   if (loadTask.status !== 'succeeded') {
-    return <LoadingScreen title={title} task={loadTask} />;
+    return <LoadTaskScreen title={title} task={loadTask} />;
   }
 
   const actions = (

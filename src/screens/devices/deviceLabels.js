@@ -1,4 +1,5 @@
 import {getVendor} from '../../core/devices/knownDevices';
+import {joinDetails} from '../../core/joinDetails';
 
 const TYPE_ICONS = {
   camera: 'videocam',
@@ -14,10 +15,6 @@ const TYPE_ICONS = {
   tv: 'tv',
   watch: 'watch',
 };
-
-export function joinDetails(details) {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function getDeviceIcon({role, type}) {
   return TYPE_ICONS[role ?? type] ?? 'devices-other';

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
+import {useSpeedFormatters} from '../../hooks/useSpeedFormatters';
 import {useStoredValue} from '../../hooks/useStoredValue';
 import {ROUTES} from '../../navigation/routeNames';
 import {loadSpeedHistory, selectSpeedHistory} from '../../store/speedSlice';
-import {useSpeedFormatters} from '../diagnostics/speed/useSpeedFormatters';
 import {HomeTile} from './HomeTile';
 
 export function SpeedTile() {

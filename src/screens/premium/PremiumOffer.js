@@ -3,16 +3,16 @@ import {useSelector} from 'react-redux';
 
 import {Button} from '../../components/Button';
 import {Note} from '../../components/Note';
+import {PurchaseNotice} from '../../components/PurchaseNotice';
 import {Screen} from '../../components/Screen';
+import {usePurchase} from '../../hooks/usePurchase';
 import {
   selectHasLapsed,
   selectIsPurchasePending,
 } from '../../store/entitlementSlice';
 import {BenefitList} from './BenefitList';
 import {OfferCard} from './OfferCard';
-import {PurchaseNotice} from './PurchaseNotice';
 import {usePrice} from './usePrice';
-import {usePurchase} from './usePurchase';
 
 function selectEntitlementStatus(state) {
   if (selectIsPurchasePending(state)) {

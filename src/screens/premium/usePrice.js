@@ -2,10 +2,10 @@ import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
 
 import {fetchPrice} from '../../core/billingRequests';
+import {getFailureStatus} from '../../core/purchaseStatus';
 import {useAsyncTask} from '../../hooks/useAsyncTask';
 import {useServices} from '../../hooks/useServices';
 import {selectConnection} from '../../store/connectionSlice';
-import {getFailureStatus} from './purchaseStatus';
 
 /** Loads the localised price, and loads it again when the connection type changes. */
 export function usePrice() {

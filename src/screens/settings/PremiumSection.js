@@ -5,12 +5,12 @@ import {ActivityIndicator} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {ListRow} from '../../components/ListRow';
+import {PurchaseNotice} from '../../components/PurchaseNotice';
 import {RowGroup} from '../../components/RowGroup';
+import {usePurchase} from '../../hooks/usePurchase';
 import {ROUTES} from '../../navigation/routeNames';
 import {selectIsPremium} from '../../store/entitlementSlice';
 import {useTheme} from '../../theme/ThemeProvider';
-import {PurchaseNotice} from '../premium/PurchaseNotice';
-import {usePurchase} from '../premium/usePurchase';
 
 export function PremiumSection() {
   const {t} = useTranslation();

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
+import {joinDetails} from '../../core/joinDetails';
 import {ROUTES} from '../../navigation/routeNames';
 import {useRelativeTime} from './useRelativeTime';
 
@@ -20,7 +21,7 @@ export const VaultRow = memo(({entry, onOpenOptions}) => {
     <ListRow
       icon="qr-code-2"
       title={entry.ssid}
-      subtitle={`${security} · ${lastUse}`}
+      subtitle={joinDetails([security, lastUse])}
       onPress={() => navigation.navigate(ROUTES.qrDisplay, {entryId: entry.id})}
       action={
         <IconButton

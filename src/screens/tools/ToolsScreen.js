@@ -9,7 +9,7 @@ import {SearchField} from '../../components/SearchField';
 import {SectionTitle} from '../../components/SectionTitle';
 import {normalizeSearchText} from '../../core/textInput';
 import {ROUTES} from '../../navigation/routeNames';
-import {TOOL_GROUPS} from './toolCatalog';
+import {TOOL_GROUPS} from '../../navigation/toolCatalog';
 
 /** Returns the translated groups, with only the tools that contain every word of `query`. */
 function searchTools(t, query) {

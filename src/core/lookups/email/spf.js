@@ -63,7 +63,7 @@ async function querySpfRecords(queryTxt, name) {
   return texts.filter(text => VERSION_PATTERN.test(text)).map(parseSpfRecord);
 }
 
-/** Resolves `firstRecord` and its redirects. The last keeps a `redirectTarget` only if that leads nowhere. */
+/** Resolves `firstRecord` and its redirects. The last keeps a `redirectTarget` only if it cannot be followed. */
 async function followRedirects(queryTxt, firstRecord) {
   const chain = [firstRecord];
   let target = firstRecord.redirectTarget;

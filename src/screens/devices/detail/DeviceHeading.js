@@ -5,9 +5,10 @@ import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {IconTile} from '../../../components/IconTile';
 import {getVendor} from '../../../core/devices/knownDevices';
+import {joinDetails} from '../../../core/joinDetails';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {SPACING} from '../../../theme/tokens';
-import {getDeviceIcon, getDeviceTitle, joinDetails} from '../deviceLabels';
+import {getDeviceIcon, getDeviceTitle} from '../deviceLabels';
 
 const PRESENCE_BADGES = {
   new: {tone: 'warning', icon: 'new-releases'},

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {CopyIconButton} from '../../../components/CopyIconButton';
 import {DetailRow} from '../../../components/DetailRow';
 import {IconButton} from '../../../components/IconButton';
+import {getMacInputProps} from '../../../components/macInputProps';
 import {validateMac} from '../../../core/devices/deviceInput';
 import {getEffectiveMac} from '../../../core/devices/knownDevices';
 import {insertColonBreaks} from '../../../core/insertColonBreaks';
-import {getMacInputProps} from '../macInputProps';
 import {EditFieldDialog} from './EditFieldDialog';
 
 export function MacRow({device}) {

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Badge} from '../../../components/Badge';
 import {ListRow} from '../../../components/ListRow';
-import {joinDetails} from '../deviceLabels';
+import {joinDetails} from '../../../core/joinDetails';
 
 const PROTOCOL_NAMES = {
   22: 'SSH',

@@ -4,8 +4,8 @@ import {Columns} from '../../../components/Columns';
 import {DetailRow} from '../../../components/DetailRow';
 import {Surface} from '../../../components/Surface';
 import {VerdictCard} from '../../../components/VerdictCard';
+import {joinDetails} from '../../../core/joinDetails';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {joinDetails} from '../deviceLabels';
 
 function getVerdict(t, {added, removed}, isSameNetwork) {
   if (!isSameNetwork) {

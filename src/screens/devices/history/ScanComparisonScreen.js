@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {compareScans} from '../../../core/devices/scanHistory';
 import {DeviceListScreen} from '../DeviceListScreen';
-import {LoadingScreen} from '../LoadingScreen';
+import {LoadTaskScreen} from '../LoadTaskScreen';
 import {ComparisonSummary} from './ComparisonSummary';
 import {useStoredScans} from './useStoredScans';
 
@@ -20,7 +20,7 @@ export function ScanComparisonScreen({route}) {
 
   const title = t('devices:comparison.title');
   if (!scans) {
-    return <LoadingScreen title={title} task={loadTask} />;
+    return <LoadTaskScreen title={title} task={loadTask} />;
   }
 
   const [earlierScan, laterScan] = scans;

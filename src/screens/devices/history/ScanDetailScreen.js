@@ -6,15 +6,16 @@ import {DetailRow} from '../../../components/DetailRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {ShareResultButton} from '../../../components/ShareResultButton';
 import {sortDevices} from '../../../core/devices/deviceList';
+import {joinDetails} from '../../../core/joinDetails';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {ROUTES} from '../../../navigation/routeNames';
 import {selectScanSummaries} from '../../../store/devicesSlice';
 import {deleteScan} from '../../../store/deviceThunks';
 import {DeleteButton} from '../DeleteButton';
-import {getDeviceSubtitle, getDeviceTitle, joinDetails} from '../deviceLabels';
+import {getDeviceSubtitle, getDeviceTitle} from '../deviceLabels';
 import {DeviceListScreen} from '../DeviceListScreen';
 import {buildPresenceSections} from '../deviceSections';
-import {LoadingScreen} from '../LoadingScreen';
+import {LoadTaskScreen} from '../LoadTaskScreen';
 import {useStoredScans} from './useStoredScans';
 
 export function ScanDetailScreen({navigation, route}) {
@@ -25,7 +26,7 @@ export function ScanDetailScreen({navigation, route}) {
 
   const title = t('devices:pastScan.title');
   if (!scans) {
-    return <LoadingScreen title={title} task={loadTask} />;
+    return <LoadTaskScreen title={title} task={loadTask} />;
   }
 
   const [scan] = scans;

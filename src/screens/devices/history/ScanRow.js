@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Badge} from '../../../components/Badge';
 import {ListRow} from '../../../components/ListRow';
+import {joinDetails} from '../../../core/joinDetails';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {joinDetails} from '../deviceLabels';
 
 /** A scan in History. It is a checkbox when `isSelecting`. */
 export const ScanRow = memo(({summary, isSelecting, isSelected, onPress}) => {

@@ -1,4 +1,5 @@
 import {DNS_PORT} from '../../../core/dns/udpClient';
+import {joinDetails} from '../../../core/joinDetails';
 import {formatMilliseconds} from '../formatMilliseconds';
 
 /** Returns the `name`, `endpoint` and `outcome` texts of a ranked resolver, and its `lossNote`. */
@@ -35,8 +36,7 @@ export function describeAdvice(t, {advice, gainMs = 0, ranking}) {
 export function formatComparison(t, comparison) {
   const resolverLines = comparison.ranking.map(resolver => {
     const {name, endpoint, outcome, lossNote} = describeResolver(t, resolver);
-    const line = `${name} (${endpoint}): ${outcome}`;
-    return lossNote ? `${line} · ${lossNote}` : line;
+    return joinDetails([`${name} (${endpoint}): ${outcome}`, lossNote]);
   });
   return [describeAdvice(t, comparison).title, ...resolverLines].join('\n');
 }

@@ -6,7 +6,7 @@ import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {SectionTitle} from '../../../components/SectionTitle';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useSpeedFormatters} from './useSpeedFormatters';
+import {useSpeedFormatters} from '../../../hooks/useSpeedFormatters';
 
 const VISIBLE_RUN_COUNT = 5;
 

@@ -4,19 +4,15 @@ import {StyleSheet} from 'react-native';
 
 import {AppModal} from '../../../components/AppModal';
 import {useServices} from '../../../hooks/useServices';
-import {useTheme} from '../../../theme/ThemeProvider';
 import {HouseAd} from './HouseAd';
 import {useCountdown} from './useCountdown';
 
 const AD_DURATION_SECONDS = 15;
-const FADE_DURATION_MS = 180;
 
 /** Presents the bundled ad when `ads.showRewardedAd()` is called. */
 export function RewardedAdModal() {
   const {t} = useTranslation();
   const {ads} = useServices();
-  // The animation library reads a duration of 0 as "use the default".
-  const fadeMs = useTheme().isMotionReduced ? 1 : FADE_DURATION_MS;
   const [isVisible, setIsVisible] = useState(false);
   const {remainingSeconds, reset} = useCountdown(
     AD_DURATION_SECONDS,
@@ -36,7 +32,7 @@ export function RewardedAdModal() {
     [ads, reset],
   );
 
-  const close = () => setIsVisible(false);
+  const closeAd = () => setIsVisible(false);
 
   // The outcome waits until this modal is hidden, because another can follow it.
   function reportOutcome() {
@@ -50,15 +46,13 @@ export function RewardedAdModal() {
       hasBackdrop={false}
       animationIn="fadeIn"
       animationOut="fadeOut"
-      animationInTiming={fadeMs}
-      animationOutTiming={fadeMs}
-      onBackButtonPress={close}
+      onBackButtonPress={closeAd}
       onHidden={reportOutcome}
       style={styles.modal}>
       <HouseAd
         durationSeconds={AD_DURATION_SECONDS}
         remainingSeconds={remainingSeconds}
-        onClose={close}
+        onClose={closeAd}
       />
     </AppModal>
   );

@@ -6,9 +6,9 @@ import {Gauge} from '../../../components/charts/Gauge';
 import {Icon} from '../../../components/Icon';
 import {Surface} from '../../../components/Surface';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useSpeedFormatters} from '../../../hooks/useSpeedFormatters';
 import {SPACING, TYPOGRAPHY} from '../../../theme/tokens';
 import {SpeedVerdict} from './SpeedVerdict';
-import {useSpeedFormatters} from './useSpeedFormatters';
 
 const GAUGE_MAX_MBPS = 1000;
 const MAX_UNIT_SCALE = 1.2;

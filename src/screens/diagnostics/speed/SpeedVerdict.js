@@ -4,8 +4,8 @@ import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {getSpeedRating} from '../../../core/diagnostics/speedRating';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useSpeedFormatters} from '../../../hooks/useSpeedFormatters';
 import {TONES} from '../../../theme/tokens';
-import {useSpeedFormatters} from './useSpeedFormatters';
 
 const RATING_TONES = {
   multipleUltraHd: 'success',

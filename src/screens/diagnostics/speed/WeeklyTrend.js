@@ -6,7 +6,7 @@ import {BarChart} from '../../../components/charts/BarChart';
 import {ChartCard} from '../../../components/charts/ChartCard';
 import {getDailyAverages} from '../../../core/diagnostics/speedHistory';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useSpeedFormatters} from './useSpeedFormatters';
+import {useSpeedFormatters} from '../../../hooks/useSpeedFormatters';
 
 // Memoised because the screen renders ten times a second during a test.
 export const WeeklyTrend = memo(function WeeklyTrendCard({runs, today}) {

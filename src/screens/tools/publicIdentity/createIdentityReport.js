@@ -1,3 +1,4 @@
+import {joinDetails} from '../../../core/joinDetails';
 import COUNTRY_NAMES from '../../../data/countryNames.json';
 import {createRequiredRow, omitEmptyRows} from '../lookupParts/reportRows';
 
@@ -15,7 +16,7 @@ export function createIdentityReport(
     ),
     {
       label: t('lookups:publicIdentity.network'),
-      value: isp && `AS${isp.asn} · ${isp.prefix}`,
+      value: isp && joinDetails([`AS${isp.asn}`, isp.prefix]),
       isCopyable: true,
     },
   ];

@@ -2,16 +2,18 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {DetailRow} from '../../../components/DetailRow';
-import {ExpandableRow} from './ExpandableRow';
+import {joinDetails} from '../../../core/joinDetails';
+import {ExpandableRow} from '../ExpandableRow';
 
 export function DnsResolverRow({resolver, icon}) {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const {name, ipv4Addresses, ipv6Addresses, dotHost, regionCode} = resolver;
   const [primaryAddress, secondaryAddress] = ipv4Addresses;
-  const subtitle = regionCode
-    ? `${primaryAddress} · ${t(`reference:dns.regions.${regionCode}`)}`
-    : primaryAddress;
+  const subtitle = joinDetails([
+    primaryAddress,
+    regionCode && t(`reference:dns.regions.${regionCode}`),
+  ]);
 
   return (
     <ExpandableRow

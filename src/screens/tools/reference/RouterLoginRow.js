@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {DetailRow} from '../../../components/DetailRow';
 import {Note} from '../../../components/Note';
 import {SPACING} from '../../../theme/tokens';
-import {ExpandableRow} from './ExpandableRow';
+import {ExpandableRow} from '../ExpandableRow';
 
 export function RouterLoginRow({login, isExpandedByDefault}) {
   const {t} = useTranslation();

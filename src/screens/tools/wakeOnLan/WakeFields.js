@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 
+import {getMacInputProps} from '../../../components/macInputProps';
 import {Surface} from '../../../components/Surface';
 import {TextField} from '../../../components/TextField';
-import {getMacInputProps} from '../../devices/macInputProps';
 
 // In regions with a decimal comma, the decimal pad of iOS has no full stop.
 const ADDRESS_KEYBOARD_TYPE = Platform.select({

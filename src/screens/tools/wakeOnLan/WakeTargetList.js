@@ -7,9 +7,9 @@ import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {SectionTitle} from '../../../components/SectionTitle';
+import {joinDetails} from '../../../core/joinDetails';
 import {useAction} from '../../../hooks/useAction';
 import {deleteWakeTarget} from '../../../store/wakeTargetsSlice';
-import {joinDetails} from '../../devices/deviceLabels';
 
 /** The remembered `targets`. A tap calls `onWake(target)`. */
 export function WakeTargetList({targets, onWake}) {

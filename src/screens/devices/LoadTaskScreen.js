@@ -5,7 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 
 /** Shown until the `useLoadTask` `task` succeeds. A read is too short for a spinner. */
-export function LoadingScreen({title, task}) {
+export function LoadTaskScreen({title, task}) {
   const {t} = useTranslation();
   return (
     <Screen title={title}>

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {ListRow} from '../../../components/ListRow';
-import {useTheme} from '../../../theme/ThemeProvider';
-import {RADIUS, SPACING} from '../../../theme/tokens';
+import {ListRow} from '../../components/ListRow';
+import {useTheme} from '../../theme/ThemeProvider';
+import {RADIUS, SPACING} from '../../theme/tokens';
 
 /** A `ListRow` that shows `children` in a panel below it while `isExpanded`. */
 export function ExpandableRow({isExpanded, onToggle, children, ...rowProps}) {

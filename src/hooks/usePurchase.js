@@ -1,15 +1,15 @@
 import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {useAction} from '../../hooks/useAction';
-import {selectConnection} from '../../store/connectionSlice';
-import {selectIsPurchasePending} from '../../store/entitlementSlice';
-import {buyPremium, restorePremium} from '../../store/entitlementThunks';
-import {getFailureStatus, getResultStatus} from './purchaseStatus';
+import {getFailureStatus, getResultStatus} from '../core/purchaseStatus';
+import {selectConnection} from '../store/connectionSlice';
+import {selectIsPurchasePending} from '../store/entitlementSlice';
+import {buyPremium, restorePremium} from '../store/entitlementThunks';
+import {useAction} from './useAction';
 
 /**
  * Runs Buy or Restore, one at a time. `runningRequest` is `buy`, `restore` or
- * `null`, and `status` is the `PURCHASE_STATUSES` key of the last result.
+ * `null`, and `status` is that of the last result, for a `PurchaseNotice`.
  */
 export function usePurchase() {
   const dispatch = useDispatch();

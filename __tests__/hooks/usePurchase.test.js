@@ -1,12 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {returnToForeground} from '../../support/premiumSteps';
-import {
-  openTab,
-  press,
-  renderApp,
-  switchOutcome,
-} from '../../support/renderApp';
+import {returnToForeground} from '../support/premiumSteps';
+import {openTab, press, renderApp, switchOutcome} from '../support/renderApp';
 
 const PENDING_TITLE = 'Waiting for approval';
 

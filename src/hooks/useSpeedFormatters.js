@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useFormatters} from '../../../hooks/useFormatters';
+import {useFormatters} from './useFormatters';
 
 function getFractionDigitCount(value) {
   if (value >= 100) {
