@@ -36,3 +36,21 @@ testFlow(
     await waitUntilUncovered(app.findControl('textbox', 'Password'));
   },
 );
+
+testFlow(
+  'a network is saved and deleted with transitions on',
+  {reducedMotion: 'no-preference'},
+  async app => {
+    await fillShareForm(app, {ssid: 'Studio', password: 'abcd1234'});
+    await app.press('Save to Vault');
+    await app.waitForText('Saved in your Vault');
+    await app.press('Back');
+    await app.openTab('vault');
+    await app.press('Options for Studio');
+    await app.press('Delete network');
+    await app.press('Delete');
+    await app.openTab('home');
+
+    await app.waitForText('Make a code');
+  },
+);

@@ -66,6 +66,7 @@ async function openApp(
     outcomes,
     language = 'en',
     colorScheme = 'light',
+    reducedMotion = 'reduce',
     textScale,
     layout = PORTRAIT,
     hasFakeClock = false,
@@ -77,7 +78,7 @@ async function openApp(
     deviceScaleFactor: 2,
     locale: language,
     colorScheme,
-    reducedMotion: 'reduce',
+    reducedMotion,
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
