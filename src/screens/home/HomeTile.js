@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   halfWidth: {flexGrow: 1, flexBasis: '40%'},
   surface: {
     flexGrow: 1,
-    paddingVertical: SPACING.lg + SPACING.xs,
+    paddingTop: SPACING.xl,
     gap: SPACING.sm,
   },
   heading: {
