@@ -55,6 +55,17 @@ test('any two scans can be compared', async () => {
   expect(screen.getByText('1 added')).toBeOnTheScreen();
 });
 
+test('exactly two scans are compared without a selection step', async () => {
+  await renderHistory();
+  await press(OLDEST_SCAN);
+  await press('Delete scan');
+  await press('Delete scan');
+
+  await press('Compare two scans');
+
+  expect(screen.getByText('1 added · 1 removed')).toBeOnTheScreen();
+});
+
 test('a comparison needs two scans', async () => {
   await renderHistory();
   await press('Compare two scans');

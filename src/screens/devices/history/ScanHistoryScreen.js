@@ -36,19 +36,30 @@ export function ScanHistoryScreen({navigation}) {
     [],
   );
 
+  function openComparison(scanIds) {
+    navigation.navigate(ROUTES.scanComparison, {scanIds});
+  }
+
+  function startComparison() {
+    const newestScanIds = [summaries[0].id, summaries[1].id];
+    if (summaries.length === 2) {
+      openComparison(newestScanIds);
+    } else {
+      setSelectedIds(newestScanIds);
+    }
+  }
+
   const compareButton = isSelecting ? (
     <Button
       label={t('devices:history.showChanges')}
       disabled={selectedIds.length < 2}
-      onPress={() =>
-        navigation.navigate(ROUTES.scanComparison, {scanIds: selectedIds})
-      }
+      onPress={() => openComparison(selectedIds)}
     />
   ) : (
     <Button
       icon="compare-arrows"
       label={t('devices:history.compare')}
-      onPress={() => setSelectedIds([summaries[0].id, summaries[1].id])}
+      onPress={startComparison}
     />
   );
 
