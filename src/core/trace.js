@@ -8,11 +8,11 @@ const MAX_TRACE_BYTES = 64 * 1024;
 const UNKNOWN_COUNTRY_CODE = 'XX';
 
 /** Resolves the `{address, countryCode}` that Cloudflare reports for this phone. */
-export async function requestTrace(net, signal) {
+export async function requestTrace(net, {timeoutMs = HTTP_TIMEOUT_MS, signal}) {
   const response = await net.requestHttp({
     url: TRACE_URL,
     maxBytes: MAX_TRACE_BYTES,
-    timeoutMs: HTTP_TIMEOUT_MS,
+    timeoutMs,
     signal,
   });
   assertHttpSuccess(response);

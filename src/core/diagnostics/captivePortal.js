@@ -1,8 +1,4 @@
-import {
-  assertNotAborted,
-  runWithChildSignal,
-  waitForPromise,
-} from '../cancellation';
+import {assertNotAborted} from '../cancellation';
 import {requestTrace} from '../trace';
 
 const TRACE_TIMEOUT_MS = 3000;
@@ -21,11 +17,10 @@ const INTERCEPTION_CODES = [
  */
 export async function checkForCaptivePortal(net, {signal}) {
   try {
-    const {address} = await runWithChildSignal(signal, childSignal =>
-      waitForPromise(requestTrace(net, childSignal), {
-        timeoutMs: TRACE_TIMEOUT_MS,
-      }),
-    );
+    const {address} = await requestTrace(net, {
+      timeoutMs: TRACE_TIMEOUT_MS,
+      signal,
+    });
     return address.toString();
   } catch (error) {
     assertNotAborted(signal);

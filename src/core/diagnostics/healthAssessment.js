@@ -1,9 +1,5 @@
 import {HEALTH_TARGETS} from '../../config';
-import {
-  assertNotAborted,
-  runWithChildSignal,
-  waitForPromise,
-} from '../cancellation';
+import {assertNotAborted} from '../cancellation';
 import {CodedError} from '../errors';
 import {inspectTls} from '../lookups/tlsInspection';
 import {runHealthTest} from './healthTest';
@@ -22,11 +18,11 @@ const MAX_COMPARISON_LOSS_PCT = 20;
  * certificate. A failed handshake proves nothing and is left to the probes.
  */
 async function assertNotIntercepted(net, host, signal) {
-  const {problems} = await runWithChildSignal(signal, childSignal =>
-    waitForPromise(inspectTls(net, {host, signal: childSignal}), {
-      timeoutMs: HANDSHAKE_TIMEOUT_MS,
-    }),
-  ).catch(() => ({problems: []}));
+  const {problems} = await inspectTls(net, {
+    host,
+    timeoutMs: HANDSHAKE_TIMEOUT_MS,
+    signal,
+  }).catch(() => ({problems: []}));
   assertNotAborted(signal);
   if (problems.some(problem => INTERCEPTION_PROBLEMS.includes(problem))) {
     throw new CodedError(

@@ -50,7 +50,7 @@ async function findIsp(net, address, signal) {
 
 /** Resolves `{ip, ipVersion, countryCode, isp}`. `isp` is `null` when its lookup fails. */
 export async function getPublicIdentity(net, {signal} = {}) {
-  const {address, countryCode} = await requestTrace(net, signal);
+  const {address, countryCode} = await requestTrace(net, {signal});
   const isp = await findIsp(net, address, signal).catch(() => null);
   assertNotAborted(signal);
   return {

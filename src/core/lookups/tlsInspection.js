@@ -53,12 +53,15 @@ function hasWeakCryptography({key, signatureAlgorithm}) {
  * Resolves `{host, port, protocol, chain, problems, warnings}`. A browser
  * refuses a certificate with any of `problems`.
  */
-export async function inspectTls(net, {host, port: typedPort, signal}) {
+export async function inspectTls(
+  net,
+  {host, port: typedPort, timeoutMs = HANDSHAKE_TIMEOUT_MS, signal},
+) {
   const port = typedPort ?? HTTPS_PORT;
   const {certificates, protocol, trusted} = await net.getCertificateChain({
     host,
     port,
-    timeoutMs: HANDSHAKE_TIMEOUT_MS,
+    timeoutMs,
     signal,
   });
   const chain = parseChain(certificates);
