@@ -51,11 +51,15 @@ export function readScans(scanIds) {
   });
 }
 
-export function deleteScan(scanId) {
-  return queueThunk(async (dispatch, getState, {keyValueStore}) => {
+function deleteScanUnqueued(scanId) {
+  return async (dispatch, getState, {keyValueStore}) => {
     await removeScan(keyValueStore, scanId);
     dispatch(scanDeleted(scanId));
-  });
+  };
+}
+
+export function deleteScan(scanId) {
+  return queueThunk(deleteScanUnqueued(scanId));
 }
 
 // Not queued: it runs inside `saveScan`.
@@ -64,8 +68,7 @@ function pruneHistory(previousScans) {
     const {scanCount} = selectLimits(getState());
     const expiredScan = findExpiredScan(previousScans, scanCount);
     if (expiredScan) {
-      await removeScan(keyValueStore, expiredScan.id);
-      dispatch(scanDeleted(expiredScan.id));
+      await dispatch(deleteScanUnqueued(expiredScan.id));
     }
     const networkIds = findExpiredNetworks(
       selectNetworks(getState()),
